@@ -1,0 +1,56 @@
+"""Builds the FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic.alias_generators import to_camel
+
+from hereabouts_server.database import create_database_engine
+from hereabouts_server.errors import add_error_handlers
+from hereabouts_server.rate_limits import RateLimiter
+from hereabouts_server.schemas import HealthResponse
+from hereabouts_server.settings import Settings
+
+MAX_BODY_BYTES = 1024 * 1024
+
+
+async def get_health() -> HealthResponse:
+    """Report that the process is serving. The database is not queried."""
+    return HealthResponse(status="ok")
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.engine.dispose()
+
+
+def create_app(settings: Settings) -> FastAPI:
+    """Build the application for a migrated database. Nothing connects until it starts."""
+    app = FastAPI(
+        title="Hereabouts",
+        version=version("hereabouts-server"),
+        lifespan=manage_lifespan,
+        max_body_size=MAX_BODY_BYTES,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+        # A trace would record the query string of /places, which holds a position.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
+    app.state.engine = create_database_engine(settings.database_url)
+    app.state.places_limiter = RateLimiter(settings.rate_limit_places, "store lookups")
+
+    app.add_api_route("/health", get_health, tags=["health"])
+    add_error_handlers(app)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["GET", "POST"],
+            allow_headers=["*"],
+            expose_headers=["Retry-After"],
+        )
+    return app

@@ -1,0 +1,63 @@
+"""The `hereabouts-server` command."""
+
+import json
+import os
+import socket
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from hereabouts_server.app import create_app
+from hereabouts_server.command_support import exit_with_error, load_settings, open_database
+from hereabouts_server.settings import Settings
+
+GRACEFUL_SHUTDOWN_SECONDS = 3
+
+cli = typer.Typer(
+    help="Encrypted sync relay and store lookup for Hereabouts.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+def check_address_available(host: str, port: int) -> None:
+    family = socket.AF_INET6 if ":" in host else socket.AF_INET
+    try:
+        socket.create_server((host, port), family=family).close()
+    except OSError as error:
+        exit_with_error(
+            f"cannot listen on {host}:{port}: {os.strerror(error.errno or 0)}. "
+            "Pass another --host or --port."
+        )
+
+
+@cli.command()
+def serve(
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=0, max=65535, help="Port to listen on.")] = 8000,
+) -> None:
+    """Migrate the database and serve the API."""
+    settings = load_settings()
+    check_address_available(host, port)
+    with open_database(settings):
+        pass
+    uvicorn.run(
+        create_app(settings),
+        host=host,
+        port=port,
+        # An access log line holds the client's address and the position sent to /places.
+        access_log=False,
+        # The WebSocket handshake is logged with the same values, whatever access_log is.
+        ws="none",
+        forwarded_allow_ips=settings.trusted_proxies,
+        server_header=False,
+        timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
+    )
+
+
+@cli.command()
+def export_openapi() -> None:
+    """Print the OpenAPI document. No setting is read and no database is opened."""
+    typer.echo(json.dumps(create_app(Settings.model_construct()).openapi(), indent=2))

@@ -1,0 +1,74 @@
+"""The engine, the table metadata and the locks shared by every feature."""
+
+import sqlite3
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import Connection, Engine, MetaData, create_engine, event, func, select, text
+from sqlalchemy.engine.interfaces import DBAPIConnection
+
+# Shorter than the app's 8 s request timeout, so that the app receives the 503.
+DATABASE_TIMEOUT_SECONDS = 3
+POOL_SIZE = 10
+MAINTENANCE_LOCK_ID = 0x48455245
+MAINTENANCE_TIMEOUT_SECONDS = 120
+
+metadata = MetaData(
+    naming_convention={
+        "pk": "pk_%(table_name)s",
+        "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+        "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+        "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        "ck": "ck_%(table_name)s_%(constraint_name)s",
+    }
+)
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Build the engine for `database_url`. No connection is opened until the first query."""
+    is_sqlite = database_url.startswith("sqlite")
+    engine = create_engine(
+        database_url,
+        connect_args={"timeout" if is_sqlite else "connect_timeout": DATABASE_TIMEOUT_SECONDS},
+        # Parameters include coordinates, which must not reach a log through an error message.
+        hide_parameters=True,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=DATABASE_TIMEOUT_SECONDS,
+    )
+    event.listen(engine, "connect", configure_sqlite if is_sqlite else configure_postgresql)
+    return engine
+
+
+def configure_sqlite(connection: sqlite3.Connection, _record: object) -> None:
+    connection.execute("PRAGMA journal_mode = WAL")
+    connection.execute("PRAGMA synchronous = FULL")
+    connection.execute("PRAGMA foreign_keys = ON")
+
+
+def configure_postgresql(connection: DBAPIConnection, _record: object) -> None:
+    connection.cursor().execute(f"SET lock_timeout = '{DATABASE_TIMEOUT_SECONDS}s'")
+    connection.commit()
+
+
+@contextmanager
+def begin_maintenance(engine: Engine) -> Iterator[Connection]:
+    """Open a transaction that waits for the maintenance transactions of other processes."""
+    with engine.begin() as connection:
+        if engine.dialect.name == "postgresql":
+            connection.execute(text(f"SET LOCAL lock_timeout = '{MAINTENANCE_TIMEOUT_SECONDS}s'"))
+            connection.execute(select(func.pg_advisory_xact_lock(MAINTENANCE_LOCK_ID)))
+        else:
+            # The sqlite3 module emits BEGIN only before INSERT, UPDATE and DELETE.
+            connection.execute(text("BEGIN IMMEDIATE"))
+        yield connection
+
+
+async def get_engine(request: Request) -> Engine:
+    engine: Engine = request.app.state.engine
+    return engine
+
+
+EngineDep = Annotated[Engine, Depends(get_engine)]
