@@ -1,0 +1,76 @@
+import type { Department } from '../../domain/department';
+
+/** Dairy products, their substitutes and chilled foods. */
+export const DAIRY: Department[] = [
+  // Milk and cream
+  {
+    categories: ['grocery'],
+    emoji: '🥛',
+    entries: [
+      'whole milk, skim milk, semi skimmed, 2% milk',
+      'soy milk, soymilk, soya milk, almondmilk, oatmilk',
+      'coconut milk',
+      'buttermilk',
+      'chocolate milk',
+      'condensed milk, evaporated milk',
+      'milk powder, powdered milk',
+      'kefir, ayran, lassi, Yakult, Actimel',
+      'eggnog',
+      'milkshake',
+      'dairy',
+      'whipping cream, double cream, single cream, light cream, table cream, fresh cream, cooking cream, clotted cream, thickened cream',
+      'whipped cream, squirty cream, Cool Whip, Reddi-wip',
+      'crème fraîche, soured cream, crema, smetana',
+      'coconut cream, oat cream, soy cream',
+      'Lactaid, Fairlife, Oatly, Alpro, Almond Breeze, Califia, Horizon Organic, Organic Valley, Cravendale, Arla',
+      'Coffee-Mate, Coffeemate, International Delight',
+    ],
+  },
+  // Cheese
+  {
+    categories: ['grocery'],
+    emoji: '🧀',
+    entries: [
+      'cottage cheese',
+      'string cheese, cheese sticks, cheese slices, Cheestrings',
+      'shredded cheese, grated cheese',
+      'goat cheese, chèvre',
+      'feta',
+      'brie, camembert',
+      'gouda, edam',
+      'Swiss cheese, emmental, gruyère, comté, jarlsberg, raclette',
+      'provolone',
+      'ricotta',
+      'mascarpone',
+      'burrata, bocconcini',
+      'Parmigiano Reggiano, pecorino, romano, asiago, Grana Padano',
+      'blue cheese, gorgonzola, stilton, roquefort',
+      'Monterey Jack, pepper jack, colby, colby jack',
+      'muenster, havarti, fontina, taleggio',
+      'manchego',
+      'halloumi',
+      'paneer',
+      'queso, queso fresco, cotija',
+      'Red Leicester, Wensleydale, Double Gloucester',
+      'curds, quark, fromage frais, labneh, neufchâtel',
+      'fondue',
+      'Babybel, Boursin, Laughing Cow, Dairylea, Philadelphia, Velveeta, Cheez Whiz, Kraft Singles, Sargento, Tillamook, Cabot, Cathedral City, Daiya, Violife',
+    ],
+  },
+  // Butter, eggs and chilled desserts
+  {
+    categories: ['grocery'],
+    entries: [
+      '🧈 margarine, marg, Country Crock, Earth Balance, Smart Balance',
+      '🧈 Kerrygold, Lurpak, Land O Lakes',
+      '🧈 ghee',
+      'lard, shortening, Crisco, suet, dripping, tallow',
+      "🥚 egg whites, egg yolks, Egg Beaters, Eggland's",
+      'Greek yogurt, skyr',
+      "Chobani, Yoplait, Dannon, Danone, Activia, Fage, Oikos, Siggi's, Stonyfield, Go-Gurt, Müller, Noosa, Danimals",
+      '🍮 pudding, custard, flan, crème brûlée, panna cotta',
+      'chocolate mousse, trifle, tiramisu, parfait',
+      'tempeh, seitan, Quorn, Tofurky, Beyond Meat, natto, TVP',
+    ],
+  },
+];
