@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { CATEGORIES } from './category';
+
+export const MAX_NOTE_LENGTH = 200;
+
+const timestampSchema = z.iso.datetime({ precision: 3 });
+const categoriesSchema = z.array(z.enum(CATEGORIES));
+
+const itemSchema = z.object({
+  kind: z.literal('item'),
+  id: z.guid(),
+  name: z.string().min(1),
+  normName: z.string().min(1),
+  quantity: z.string().optional(),
+  emoji: z.string().optional(),
+  categories: categoriesSchema,
+  catSource: z.enum(['dictionary', 'ai', 'user', 'none']),
+  note: z.string().optional(),
+  status: z.enum(['open', 'purchased', 'deleted']),
+  /** Kept on a deleted item, so that undo can return it to `purchased`. */
+  purchasedAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  deviceId: z.string(),
+});
+
+const overrideSchema = z.object({
+  kind: z.literal('override'),
+  normName: z.string().min(1),
+  /** The name as the user typed it, for display in Corrections. */
+  name: z.string().min(1),
+  categories: categoriesSchema,
+  isDeleted: z.boolean(),
+  updatedAt: timestampSchema,
+  deviceId: z.string(),
+});
+
+export type Item = z.infer<typeof itemSchema>;
+export type UserOverride = z.infer<typeof overrideSchema>;
+export type ListRecord = Item | UserOverride;
+
+/** Keeps unknown fields, so that data from a newer app version survives an edit. */
+export const listRecordSchema: z.ZodType<ListRecord> = z.discriminatedUnion(
+  'kind',
+  [itemSchema.loose(), overrideSchema.loose()],
+);
+
+/** Returns the identity of `record` on this device. */
+export const getRecordKey = (record: ListRecord): string =>
+  record.kind === 'item' ? `item:${record.id}` : `override:${record.normName}`;
+
+export const isRecordDeleted = (record: ListRecord): boolean =>
+  record.kind === 'item' ? record.status === 'deleted' : record.isDeleted;
