@@ -10,9 +10,14 @@ from pydantic.alias_generators import to_camel
 
 from hereabouts_server.database import create_database_engine
 from hereabouts_server.errors import add_error_handlers
+from hereabouts_server.jobs import schedule_jobs
+from hereabouts_server.places.router import router as places_router
 from hereabouts_server.rate_limits import RateLimiter
 from hereabouts_server.schemas import HealthResponse
 from hereabouts_server.settings import Settings
+from hereabouts_server.sync.notifier import ChangeNotifier, listen_to_other_processes
+from hereabouts_server.sync.router import router as sync_router
+from hereabouts_server.write_queue import WriteQueue
 
 MAX_BODY_BYTES = 1024 * 1024
 
@@ -24,8 +29,12 @@ async def get_health() -> HealthResponse:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    app.state.engine.dispose()
+    state = app.state
+    async with listen_to_other_processes(state.engine, state.notifier):
+        with schedule_jobs(state.engine, state.write_queue):
+            yield
+    state.write_queue.close()
+    state.engine.dispose()
 
 
 def create_app(settings: Settings) -> FastAPI:
@@ -41,9 +50,15 @@ def create_app(settings: Settings) -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.engine = create_database_engine(settings.database_url)
+    app.state.write_queue = WriteQueue(app.state.engine)
+    app.state.notifier = ChangeNotifier()
+    app.state.sync_limiter = RateLimiter(settings.rate_limit_sync, "sync requests")
+    app.state.new_list_limiter = RateLimiter(settings.rate_limit_new_lists, "new lists")
     app.state.places_limiter = RateLimiter(settings.rate_limit_places, "store lookups")
 
     app.add_api_route("/health", get_health, tags=["health"])
+    app.include_router(places_router)
+    app.include_router(sync_router)
     add_error_handlers(app)
     if settings.cors_origins:
         app.add_middleware(

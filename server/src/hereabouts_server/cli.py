@@ -10,7 +10,10 @@ import uvicorn
 
 from hereabouts_server.app import create_app
 from hereabouts_server.command_support import exit_with_error, load_settings, open_database
+from hereabouts_server.places.bundled import load_bundled_stores
+from hereabouts_server.places.commands import import_stores
 from hereabouts_server.settings import Settings
+from hereabouts_server.sync.commands import reset_generations
 
 GRACEFUL_SHUTDOWN_SECONDS = 3
 
@@ -41,8 +44,8 @@ def serve(
     """Migrate the database and serve the API."""
     settings = load_settings()
     check_address_available(host, port)
-    with open_database(settings):
-        pass
+    with open_database(settings) as engine:
+        load_bundled_stores(engine)
     uvicorn.run(
         create_app(settings),
         host=host,
@@ -57,7 +60,13 @@ def serve(
     )
 
 
+cli.command()(import_stores)
+
+
 @cli.command()
 def export_openapi() -> None:
     """Print the OpenAPI document. No setting is read and no database is opened."""
     typer.echo(json.dumps(create_app(Settings.model_construct()).openapi(), indent=2))
+
+
+cli.command()(reset_generations)

@@ -3,6 +3,7 @@
 from alembic import context
 from sqlalchemy import Connection
 
+import hereabouts_server.places.models
 import hereabouts_server.sync.models  # noqa: F401  (registers the tables)
 from hereabouts_server.database import begin_maintenance, create_database_engine, metadata
 from hereabouts_server.settings import Settings

@@ -1,0 +1,1 @@
+"""Store lookup by position, and the import of stores from OpenStreetMap."""
