@@ -3,7 +3,7 @@
 import sqlite3
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends, Request
 from sqlalchemy import Connection, Engine, MetaData, create_engine, event, func, select, text
@@ -14,6 +14,15 @@ DATABASE_TIMEOUT_SECONDS = 3
 POOL_SIZE = 10
 MAINTENANCE_LOCK_ID = 0x48455245
 MAINTENANCE_TIMEOUT_SECONDS = 120
+
+SQLITE_CONNECT_ARGUMENTS: dict[str, Any] = {"timeout": DATABASE_TIMEOUT_SECONDS}
+POSTGRESQL_CONNECT_ARGUMENTS: dict[str, Any] = {
+    "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+    # These detect a database host that vanishes without closing its connections.
+    "tcp_user_timeout": DATABASE_TIMEOUT_SECONDS * 1000,
+    "keepalives_idle": 10,
+    "keepalives_interval": 1,
+}
 
 metadata = MetaData(
     naming_convention={
@@ -31,7 +40,7 @@ def create_database_engine(database_url: str) -> Engine:
     is_sqlite = database_url.startswith("sqlite")
     engine = create_engine(
         database_url,
-        connect_args={"timeout" if is_sqlite else "connect_timeout": DATABASE_TIMEOUT_SECONDS},
+        connect_args=SQLITE_CONNECT_ARGUMENTS if is_sqlite else POSTGRESQL_CONNECT_ARGUMENTS,
         # Parameters include coordinates, which must not reach a log through an error message.
         hide_parameters=True,
         pool_size=POOL_SIZE,

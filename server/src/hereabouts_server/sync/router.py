@@ -1,0 +1,101 @@
+"""The three sync routes."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from functools import partial
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, HTTPException, Query, Request, Response
+from sse_starlette import EventSourceResponse, ServerSentEvent
+
+from hereabouts_server.errors import NO_STORE, describe_errors
+from hereabouts_server.sync.auth import TokenHash
+from hereabouts_server.sync.notifier import MAX_STREAMS_PER_LIST, TooManyStreamsError
+from hereabouts_server.sync.pull import read_page
+from hereabouts_server.sync.push import MAX_LIST_RECORDS, ListFullError, merge_records
+from hereabouts_server.sync.schemas import PullResponse, PushRequest
+
+PING_INTERVAL_SECONDS = 15
+SEND_TIMEOUT_SECONDS = 30
+
+# An event without data is not dispatched by event-source clients.
+PING_EVENT = ServerSentEvent(event="ping", data="{}")
+CHANGED_EVENT = ServerSentEvent(event="changed", data="{}")
+
+router = APIRouter(prefix="/sync", tags=["sync"], responses=describe_errors(401, 429))
+
+
+@router.post("/push", status_code=204, responses=describe_errors(400, 409, 413, 503))
+async def push_records(request: Request, token_hash: TokenHash, body: PushRequest) -> None:
+    """Merge records into the list: atomic, repeatable, and durable before the reply.
+
+    A record that loses the merge is ignored.
+    """
+    if not body.records:
+        return
+    state = request.app.state
+    authorize_new_list = partial(state.new_list_limiter.consume, request)
+    try:
+        has_changed = await state.write_queue.run(
+            merge_records, state.engine, token_hash, body.records, authorize_new_list
+        )
+    except ListFullError:
+        raise HTTPException(409, f"A list holds at most {MAX_LIST_RECORDS} records.") from None
+    if has_changed:
+        state.notifier.publish(token_hash)
+
+
+@router.get("/pull", responses=describe_errors(503))
+async def pull_records(
+    request: Request,
+    response: Response,
+    token_hash: TokenHash,
+    since: Annotated[
+        str, Query(description="The previous pull's cursor. Omit it to read from the start.")
+    ] = "",
+) -> PullResponse:
+    """Return up to 500 records that changed after the cursor, tombstones included."""
+    response.headers.update(NO_STORE)
+    return await asyncio.to_thread(read_page, request.app.state.engine, token_hash, since)
+
+
+async def subscribe_to_list(
+    request: Request, token_hash: TokenHash
+) -> AsyncIterator[asyncio.Event]:
+    """Hold one of the list's stream slots until the response ends."""
+    try:
+        with request.app.state.notifier.subscribe(token_hash) as change_flag:
+            yield change_flag
+    except TooManyStreamsError:
+        raise HTTPException(
+            429,
+            f"A list has at most {MAX_STREAMS_PER_LIST} open streams.",
+            headers={"Retry-After": str(PING_INTERVAL_SECONDS)},
+        ) from None
+
+
+async def generate_events(change_flag: asyncio.Event) -> AsyncIterator[ServerSentEvent]:
+    yield PING_EVENT
+    while True:
+        await change_flag.wait()
+        change_flag.clear()
+        yield CHANGED_EVENT
+
+
+@router.get(
+    "/stream",
+    response_class=Response,
+    responses={200: {"content": {"text/event-stream": {"schema": {"type": "string"}}}}},
+)
+async def stream_changes(
+    change_flag: Annotated[asyncio.Event, Depends(subscribe_to_list)],
+) -> EventSourceResponse:
+    """Send a `changed` event after each commit, and a `ping` on connecting and every 15 s."""
+    return EventSourceResponse(
+        generate_events(change_flag),
+        # no-transform asks a proxy not to compress, and so not to buffer, the stream.
+        headers={"Cache-Control": "no-store, no-transform"},
+        ping=PING_INTERVAL_SECONDS,
+        ping_message_factory=lambda: PING_EVENT,
+        send_timeout=SEND_TIMEOUT_SECONDS,
+    )
