@@ -88,7 +88,7 @@ def _open_extract(source: str) -> Iterator[Path]:
 
 
 def _create_store_progress() -> Progress:
-    columns = (SpinnerColumn(), TextColumn("Read {task.completed:,} stores"), TimeElapsedColumn())
+    columns = (SpinnerColumn(), TextColumn("Stores read: {task.completed:,}"), TimeElapsedColumn())
     return Progress(*columns, console=Console(stderr=True))
 
 

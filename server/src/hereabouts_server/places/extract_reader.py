@@ -50,7 +50,7 @@ def read_stores(
     """Yield the stores mapped as nodes, ways and multipolygons in `extract_path`.
 
     Raises:
-        StoreImportError: The file is not a complete, valid PBF file.
+        StoreImportError: The file is not a complete, valid PBF file, or is a history file.
     """
     has_full_index = extract_path.stat().st_size <= full_index_max_file_bytes
     try:
@@ -72,6 +72,9 @@ class _ExtractReader:
         self._multipolygons_by_way_id: dict[int, list[_Multipolygon]] = defaultdict(list)
 
     def read_stores(self, has_full_index: bool) -> Iterator[Store]:
+        if osmium.FileProcessor(self._file).header.has_multiple_object_versions:
+            raise StoreImportError("the extract is a history file, which includes closed stores.")
+
         multipolygons = list(self._read_multipolygons())
         for multipolygon in multipolygons:
             for way_id in multipolygon.way_ids:

@@ -9,6 +9,9 @@ from typing import NamedTuple
 
 EARTH_RADIUS_M = 6_371_008.8
 
+# The precision of OpenStreetMap coordinates: about 1 cm.
+COORDINATE_DECIMALS = 7
+
 # Cells are numbered row by row, so the cells of one row that a search covers form one range.
 # Rows are tall (556 m) to keep the number of ranges low. Columns are narrow (111 m at the
 # equator) to keep each range short. Cell numbers are stored: a change needs a migration.
@@ -55,9 +58,10 @@ def compute_bounding_box(positions: Sequence[Position]) -> BoundingBox:
     lats = [position.lat for position in positions]
     south, north = min(lats), max(lats)
     west_offset, east_offset = min(lon_offsets), max(lon_offsets)
+    centre_lon = wrap_longitude(reference_lon + (west_offset + east_offset) / 2)
     return BoundingBox(
-        lat=(south + north) / 2,
-        lon=wrap_longitude(reference_lon + (west_offset + east_offset) / 2),
+        lat=round((south + north) / 2, COORDINATE_DECIMALS),
+        lon=round(centre_lon, COORDINATE_DECIMALS),
         half_height=(north - south) / 2,
         half_width=(east_offset - west_offset) / 2,
     )
