@@ -15,9 +15,9 @@ const lexiconBuilds: Partial<Record<Language, IncrementalBuild<Lexicon>>> = {};
 const dictionaries: Partial<Record<Language, Dictionary>> = {};
 
 function* loadLexicon(language: Language): Generator<void, Lexicon> {
-  const { departments, grammar } = loadLanguage(language);
+  const languageData = loadLanguage(language);
   yield;
-  return yield* buildLexicon(departments, grammar);
+  return yield* buildLexicon(languageData);
 }
 
 const getLexiconBuild = (language: Language): IncrementalBuild<Lexicon> =>

@@ -6,6 +6,8 @@ export interface Department {
   categories: Category[];
   /** Default emoji of the entries. Without one, the UI shows the category's icon. */
   emoji?: string;
+  /** True when the entries name stores, which outrank products: "milk at CVS". */
+  isStore?: boolean;
   /**
    * One entry per string: an optional emoji, the term, then its synonyms,
    * separated by commas. Example: `'🍆 eggplant, aubergine, brinjal'`.

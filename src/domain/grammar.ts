@@ -32,6 +32,8 @@ export interface Grammar {
   headPosition: 'first' | 'last';
   /** True when nouns are joined into one word that ends with its head. */
   hasClosedCompounds: boolean;
+  /** True when a to-do puts its verb last: "Paket abschicken". */
+  hasFinalVerbs: boolean;
   /** Replacements that reduce an unaccented singular word to its stem. */
   stemRules: [pattern: RegExp, replacement: string][];
   /** Articles, pronouns and other words that carry no product meaning. */
@@ -40,10 +42,10 @@ export interface Grammar {
   prepositions: string[];
   /** Verbs that are ignored before or after the product: "buy". */
   shoppingVerbs: string[];
+  /** Verbs of a task that needs no store: "call", "vacuum". */
+  choreVerbs: string[];
   /** Verbs that decide the category: "deposit", "mail". */
   errandVerbs: CategoryRule[];
-  /** Names and kinds of store, which decide the category: "at the bank". */
-  storeNames: CategoryRule[];
   /** Modifiers that outrank the head noun: "toy" in "toy hammer". */
   decidingModifiers: CategoryRule[];
   /** Head nouns that defer to their modifier: "kit", "accessories". */
@@ -52,8 +54,6 @@ export interface Grammar {
   descriptors: string[];
   /** Ordinary words that typo correction must not turn into a product. */
   commonWords: string[];
-  /** Dictionary terms that are suggested first, the most common first. */
-  everydayTerms: string[];
 }
 
 /** Splits a comma-separated list of a grammar file into its phrases. */

@@ -25,18 +25,51 @@ export const GRAMMAR: Grammar = {
 
   headPosition: 'last',
   hasClosedCompounds: true,
+  hasFinalVerbs: true,
   stemRules: [
     [/([aou])e/g, '$1'],
     [/(...)(?:e[mnr]?|(?<=[lr])n)$/, '$1'],
   ],
-  stopWords: [],
-  prepositions: [],
-  shoppingVerbs: [],
-  errandVerbs: [],
-  storeNames: [],
-  decidingModifiers: [],
-  genericNouns: [],
-  descriptors: [],
+  stopWords: parseList(`
+    der, die, das, den, dem, des, ein, eine, einen, einem, einer, mein, meine,
+    meinen, neu, neue, neuen, neuer, neues, etwas, noch, mehr, bitte, oder,
+    heute, morgen`),
+  prepositions: parseList(`
+    für, fürs, mit, ohne, von, vom, aus, bei, beim, zu, zum, zur, in, im, ins,
+    an, am, auf, gegen, nach`),
+  shoppingVerbs: parseList(`
+    kaufen, kauf, kaufe, einkaufen, nachkaufen, holen, hol, hole, abholen,
+    besorgen, mitbringen, bringen, bestellen, brauche, brauchen, gehen, fahren,
+    nicht vergessen, vergessen, ersetzen`),
+  choreVerbs: parseList(`
+    anrufen, putzen, waschen, gießen, aufräumen, lernen, bügeln, saugen, mähen,
+    lesen, schreiben`),
+  errandVerbs: [
+    {
+      categories: ['bank'],
+      phrases: parseList('einzahlen, abheben, überweisen'),
+    },
+    {
+      categories: ['post_office'],
+      phrases: parseList(`
+        schicken, abschicken, verschicken, wegschicken, zurückschicken, senden,
+        absenden, versenden, zurücksenden, frankieren, einwerfen, aufgeben`),
+    },
+  ],
+  decidingModifiers: [
+    {
+      categories: ['other'],
+      phrases: parseList('spielzeug, puppe, puppen, lego, kostüm, plüsch'),
+    },
+  ],
+  genericNouns: parseList(`
+    kit, set, satz, zubehör, zubehörteile, bedarf, teile, ersatzteile, produkte,
+    artikel, sachen, zeug, waren, ausrüstung, ausstattung, material,
+    materialien, komponenten, pack, packung, packungen, sortiment, ersatz,
+    system, systeme, stück, zutaten, mittel, mischung, mischungen, dose,
+    flasche, glas, beutel, tüte, rolle`),
+  descriptors: parseList(`
+    schwarz, weiß, grau, rot, blau, grün, gelb, groß, klein, mini, natur, holz,
+    metall, stahl, plastik, kunststoff, baumwolle, herren, damen, kinder`),
   commonWords: [],
-  everydayTerms: [],
 };

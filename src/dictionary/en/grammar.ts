@@ -35,34 +35,56 @@ export const GRAMMAR: Grammar = {
 
   headPosition: 'last',
   hasClosedCompounds: false,
+  hasFinalVerbs: false,
   stemRules: [[/(?:ie|y|e)$/, '']],
   stopWords: parseList(`
     a, an, the, some, more, my, our, his, her, their, your, new, another, any,
-    extra, other, this, that, these, those, few, up, out, off, back, i, we, me,
-    us, it, please, also, again, asap, today, tomorrow, tonight, etc, is, are`),
+    extra, other, this, that, these, those, few, up, out, off, i, we, me, it,
+    please, also, again, asap, today, tomorrow, tonight, etc, is, are, or`),
   prepositions: parseList(`
     for, with, w, without, from, at, to, in, on, by, into, about, before, after,
-    near, if, when, because, compatible, fits, including, includes`),
+    near, if, when, because, compatible, including, includes`),
   shoppingVerbs: parseList(`
-    buy, get, grab, pick up, pickup, pick, purchase, order, reorder, need, needs,
-    need to, want, find, fetch, bring, take, shop for, look for, check for,
-    stock up on, restock, replace, remember, remember to, don't forget,
-    don't forget to, go, go to, stop by, stop at, run to, visit, drop off, drop,
-    out of, low on, must, to`),
+    buy, get, grab, pick up, pick, purchase, order, reorder, need, want, find,
+    fetch, bring, take, shop for, look for, look at, check for, check on,
+    stock up, restock, replace, remember, don't forget, go, stop by, stop at,
+    run to, visit, drop off, out of, low on, must, price`),
+  choreVerbs: parseList(`
+    call, email, text, walk the, feed the, wash the, clean the, clean out,
+    clean up, tidy, mow, vacuum the, water the, study, schedule, organize, watch,
+    read, write, practice, finish, cancel, empty, fold, unload, take out`),
   errandVerbs: [
     {
       categories: ['bank'],
-      phrases: parseList('deposit, withdraw, cash, notarize, refinance'),
+      phrases: parseList(`
+        deposit, withdraw, cash, cash in, pay in, notarize, refinance`),
     },
     {
       categories: ['post_office'],
-      phrases: parseList('mail, post, ship'),
+      phrases: parseList('mail, post, ship, send, send back, send off'),
+    },
+    { categories: ['pharmacy'], phrases: ['refill'] },
+  ],
+  decidingModifiers: [
+    {
+      categories: ['other'],
+      phrases: parseList(
+        'toy, doll, dollhouse, pretend, lego, playset, costume',
+      ),
     },
   ],
-  storeNames: [],
-  decidingModifiers: [],
-  genericNouns: [],
-  descriptors: [],
+  genericNouns: parseList(`
+    kit, set, accessories, supplies, parts, products, items, stuff, things,
+    equipment, components, essentials, goods, pack, packet, bundle, assortment,
+    variety, collection, combo, refill, replacement, system, unit, piece, count,
+    ct, pk, pcs, oz, fl, ounce, lb, pound, gallon, ml, mg, mm, inch, ft, size,
+    style, type, brand, flavor, flavour, scent, formula, substitute,
+    alternative, ingredients, aid, care, gear, attachment, box, bag, bottle,
+    can, jar, tub, tube, roll, case, container, spf, x`),
+  descriptors: parseList(`
+    black, white, grey, gray, red, blue, green, yellow, pink, purple, brown,
+    clear, silver, gold, small, medium, large, big, mini, xl, long, short, light,
+    dark, original, regular, classic, natural, plain, free, men, women, kids,
+    adult, steel, metal, plastic, wood, wooden, glass, cotton, rubber`),
   commonWords: [],
-  everydayTerms: [],
 };

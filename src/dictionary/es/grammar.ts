@@ -27,18 +27,47 @@ export const GRAMMAR: Grammar = {
 
   headPosition: 'first',
   hasClosedCompounds: false,
+  hasFinalVerbs: false,
   stemRules: [
     [/ce$/, 'z'],
     [/e$/, ''],
   ],
-  stopWords: [],
-  prepositions: [],
-  shoppingVerbs: [],
-  errandVerbs: [],
-  storeNames: [],
-  decidingModifiers: [],
-  genericNouns: [],
-  descriptors: [],
+  stopWords: parseList(`
+    el, la, un, una, uno, del, al, a, mi, tu, su, más, otro, otra, nuevo, nueva,
+    algo, poco, que, o, e, hoy, mañana`),
+  prepositions: parseList('para, con, sin, en, por, contra, desde'),
+  shoppingVerbs: parseList(`
+    comprar, compra, traer, trae, coger, recoger, buscar, pedir, conseguir,
+    llevar, reponer, necesito, necesitamos, falta, faltan, hay que, ir, pasar,
+    no olvidar, acordarse, encargar, cambiar`),
+  choreVerbs: parseList(`
+    llamar, limpiar, lavar, regar, pasear, estudiar, ordenar, planchar, barrer,
+    leer, escribir`),
+  errandVerbs: [
+    {
+      categories: ['bank'],
+      phrases: parseList('ingresar, depositar, transferir, cobrar, domiciliar'),
+    },
+    {
+      categories: ['post_office'],
+      phrases: parseList('enviar, mandar, franquear, certificar'),
+    },
+  ],
+  decidingModifiers: [
+    {
+      categories: ['other'],
+      phrases: parseList('juguete, muñeco, lego, disfraz, disfraces, peluche'),
+    },
+  ],
+  genericNouns: parseList(`
+    kit, set, juego, accesorios, suministros, piezas, partes, productos,
+    artículos, cosas, equipo, equipamiento, material, materiales, componentes,
+    pack, paquete, lote, surtido, recambio, repuesto, sistema, unidad, tipo,
+    sustituto, sucedáneo, ingredientes, caja, bolsa, botella, bote, lata,
+    frasco, tarro, rollo, kilo, litro, docena, trozo, cuidado`),
+  descriptors: parseList(`
+    negro, negra, blanco, blanca, gris, rojo, roja, azul, verde, amarillo,
+    grande, pequeño, pequeña, mediano, mini, natural, madera, metal, acero,
+    plástico, cristal, vidrio, algodón, hombre, mujer, niño, niña`),
   commonWords: [],
-  everydayTerms: [],
 };

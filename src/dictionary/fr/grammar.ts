@@ -27,18 +27,46 @@ export const GRAMMAR: Grammar = {
 
   headPosition: 'first',
   hasClosedCompounds: false,
+  hasFinalVerbs: false,
   stemRules: [
     [/([^e])aux$/, '$1al'],
     [/(?:x|ie|y|e+)$/, ''],
   ],
-  stopWords: [],
-  prepositions: [],
-  shoppingVerbs: [],
-  errandVerbs: [],
-  storeNames: [],
-  decidingModifiers: [],
-  genericNouns: [],
-  descriptors: [],
+  stopWords: parseList(`
+    le, la, l, un, une, du, au, aux, à, mon, ma, mes, nos, notre, nouveau,
+    nouvelle, autre, encore, peu, ou, demain`),
+  prepositions: parseList('pour, avec, sans, en, dans, chez, sur, contre, par'),
+  shoppingVerbs: parseList(`
+    acheter, achète, racheter, prendre, chercher, récupérer, commander, ramener,
+    rapporter, trouver, aller, passer, penser, il faut, ne pas oublier,
+    remplacer, changer`),
+  choreVerbs: parseList(`
+    appeler, téléphoner, nettoyer, laver, arroser, ranger, réviser, repasser,
+    promener, tondre, lire, écrire`),
+  errandVerbs: [
+    {
+      categories: ['bank'],
+      phrases: parseList('encaisser, virer, endosser'),
+    },
+    {
+      categories: ['post_office'],
+      phrases: parseList('poster, envoyer, renvoyer, expédier, affranchir'),
+    },
+  ],
+  decidingModifiers: [
+    {
+      categories: ['other'],
+      phrases: parseList('jouet, poupée, lego, déguisement, peluche, dînette'),
+    },
+  ],
+  genericNouns: parseList(`
+    kit, set, jeu, jeux, ensemble, accessoires, fournitures, pièces, produits,
+    articles, trucs, équipement, matériel, composants, éléments, pack, paquet,
+    lot, assortiment, coffret, recharge, système, substitut, ingrédients, boîte,
+    sachet, bouteille, pot, flacon, rouleau, rouleaux, kilo, litre, morceau`),
+  descriptors: parseList(`
+    noir, noire, blanc, blanche, gris, rouge, bleu, vert, verte, jaune, grand,
+    grande, petit, petite, gros, grosse, mini, nature, bois, métal, acier,
+    plastique, verre, coton, homme, femme, enfant`),
   commonWords: [],
-  everydayTerms: [],
 };

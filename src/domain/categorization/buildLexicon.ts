@@ -1,42 +1,106 @@
 import type { Department } from '../department';
 import type { Grammar } from '../grammar';
-import type { Lexicon } from './dictionary';
-import { toLookupKey, toSearchText } from './lookupWords';
+import type { DictionaryEntry, Lexicon } from './dictionary';
+import { buildGrammarIndex, toStem } from './grammarIndex';
+import { toLookupWord, toSurfaceWords } from './lookupWords';
 import { parseEntry } from './parseEntry';
+import { addSpelling } from './spellingIndex';
+import { addSuggestion } from './suggestionIndex';
+import { addWordUsage } from './wordStatistics';
 
-const ENTRIES_PER_STEP = 20;
+export interface LanguageData {
+  departments: Department[];
+  /** The members of `departments` that suggestions rank first. */
+  everydayDepartments: Department[];
+  grammar: Grammar;
+}
 
-/** Indexes one language. It yields between short steps so a caller can pause. */
-export function* buildLexicon(
-  departments: Department[],
-  grammar: Grammar,
-): Generator<void, Lexicon> {
-  const lexicon: Lexicon = {
-    grammar,
-    entriesByKey: new Map(),
-    candidatesByInitial: new Map(),
-  };
-  let entryCount = 0;
-  for (const department of departments) {
-    for (const line of department.entries) {
-      const entry = parseEntry(line, department);
-      for (const name of [entry.term, ...entry.synonyms]) {
-        lexicon.entriesByKey.set(toLookupKey(name), entry);
-        const searchText = toSearchText(name);
-        const initial = searchText.charAt(0);
-        const candidates = lexicon.candidatesByInitial.get(initial) ?? [];
-        candidates.push({ name, searchText, entry, rank: name.length });
-        lexicon.candidatesByInitial.set(initial, candidates);
-      }
-      entryCount += 1;
-      if (entryCount % ENTRIES_PER_STEP === 0) {
-        yield;
-      }
+interface WordForms {
+  word: string;
+  stem: string;
+}
+
+const addTerm = (
+  { grammar, entriesByKey, entriesByStem, wordStatistics }: Lexicon,
+  wordForms: WordForms[],
+  entry: DictionaryEntry,
+): void => {
+  let key = '';
+  const stems: string[] = [];
+  for (const { word, stem } of wordForms) {
+    key += word;
+    if (stem !== '') {
+      stems.push(stem);
     }
   }
-  for (const candidates of lexicon.candidatesByInitial.values()) {
-    candidates.sort((a, b) => a.rank - b.rank);
-    yield;
+  const stemKey = stems.join('');
+  if (!entriesByKey.has(key)) {
+    entriesByKey.set(key, entry);
+  }
+  // "Mix in" must not be found by "mix": a stem key omits only inner words.
+  const hasContentAtEdges =
+    wordForms[0]?.stem && wordForms[wordForms.length - 1]?.stem;
+  if (hasContentAtEdges && !entriesByStem.has(stemKey)) {
+    entriesByStem.set(stemKey, entry);
+  }
+  const headIndex = grammar.headPosition === 'first' ? 0 : stems.length - 1;
+  stems.forEach((stem, index) =>
+    addWordUsage(
+      wordStatistics,
+      stem,
+      index === headIndex ? 'asHead' : 'asModifier',
+      entry.categories,
+    ),
+  );
+};
+
+/** Indexes one language. It yields after each entry, so a caller can pause. */
+export function* buildLexicon({
+  departments,
+  everydayDepartments,
+  grammar,
+}: LanguageData): Generator<void, Lexicon> {
+  const lexicon: Lexicon = {
+    grammar,
+    grammarIndex: buildGrammarIndex(grammar),
+    entriesByKey: new Map(),
+    entriesByStem: new Map(),
+    wordStatistics: new Map(),
+    spellingIndex: new Map(),
+    suggestionIndex: new Map(),
+  };
+
+  const formsBySurfaceWord = new Map<string, WordForms>();
+  const registerWord = (surfaceWord: string): WordForms => {
+    let forms = formsBySurfaceWord.get(surfaceWord);
+    if (!forms) {
+      const word = toLookupWord(surfaceWord);
+      forms = { word, stem: toStem(word, grammar, lexicon.grammarIndex) };
+      formsBySurfaceWord.set(surfaceWord, forms);
+      addSpelling(lexicon.spellingIndex, surfaceWord);
+      if (word !== surfaceWord) {
+        addSpelling(lexicon.spellingIndex, word);
+      }
+    }
+    return forms;
+  };
+
+  for (const department of departments) {
+    const isEveryday = everydayDepartments.includes(department);
+    for (const line of department.entries) {
+      yield;
+      const entry = parseEntry(line, department);
+      for (const name of [entry.term, ...entry.synonyms]) {
+        const surfaceWords = toSurfaceWords(name);
+        addTerm(lexicon, surfaceWords.map(registerWord), entry);
+        addSuggestion(lexicon.suggestionIndex, {
+          name,
+          surfaceWords,
+          entry,
+          isEveryday,
+        });
+      }
+    }
   }
   return lexicon;
 }

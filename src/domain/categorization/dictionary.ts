@@ -4,30 +4,34 @@ import {
   compileGrammarPatterns,
   type GrammarPatterns,
 } from '../parsing/grammarPatterns';
+import type { GrammarIndex } from './grammarIndex';
+import type { SpellingIndex } from './spellingIndex';
+import type { SuggestionIndex } from './suggestionIndex';
+import type { WordStatistics } from './wordStatistics';
 
-export interface DictionaryEntry {
-  term: string;
-  synonyms: string[];
+/** What the dictionary answers for a name. */
+export interface DictionaryMatch {
   categories: Category[];
   emoji?: string;
 }
 
-/** The term of an entry, or one of its synonyms, prepared for suggestions. */
-export interface SuggestionCandidate {
-  name: string;
-  searchText: string;
-  entry: DictionaryEntry;
-  /** Lower ranks are suggested first. */
-  rank: number;
+export interface DictionaryEntry extends DictionaryMatch {
+  term: string;
+  synonyms: string[];
+  isStore: boolean;
 }
 
-/** The indexes over the entries of one language. */
+/** The indexes over the entries and grammar of one language. */
 export interface Lexicon {
   grammar: Grammar;
-  /** Keyed by `toLookupKey` of every term and synonym. */
+  grammarIndex: GrammarIndex;
+  /** Keyed by the joined lookup words of every term and synonym. */
   entriesByKey: Map<string, DictionaryEntry>;
-  /** Keyed by the first letter of each word, and sorted by rank. */
-  candidatesByInitial: Map<string, SuggestionCandidate[]>;
+  /** Keyed by the joined stems of every term and synonym. */
+  entriesByStem: Map<string, DictionaryEntry>;
+  wordStatistics: WordStatistics;
+  spellingIndex: SpellingIndex;
+  suggestionIndex: SuggestionIndex;
 }
 
 export interface Dictionary {

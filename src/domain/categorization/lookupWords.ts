@@ -5,13 +5,15 @@ import { singularizeWord } from '../parsing/singularizeWord';
 export const CONJUNCTION = '&';
 
 const CONJUNCTION_WORDS = new Set(['and', 'n', 'und', 'y', 'et']);
+const PLAIN_TEXT = /^[a-zA-Z0-9 ]*$/;
 const CONJUNCTION_SIGN = /[&+]/g;
-const FRENCH_ELISION = /\b([dl])['’](?=[^\s])/gi;
+const FRENCH_ELISION = /(^|\s)([dl])['’]/gi;
 const NON_ASCII = /[^ -~]/;
 const COMBINING_MARK = /[\u0300-\u036F]/g;
-const SYMBOL = /\p{So}/gu;
+const SYMBOL = /(?![™®©])\p{S}/gu;
+const ACCENT_AS_APOSTROPHE = /[`´]/g;
 
-export const foldAccents = (text: string): string =>
+const foldAccents = (text: string): string =>
   NON_ASCII.test(text)
     ? text
         .normalize('NFD')
@@ -21,23 +23,34 @@ export const foldAccents = (text: string): string =>
         .replace(/æ/g, 'ae')
     : text;
 
-const toLookupWord = (word: string): string =>
-  CONJUNCTION_WORDS.has(word)
-    ? CONJUNCTION
-    : foldAccents(singularizeWord(word));
-
-/** Splits `text` into lowercase, singular, unaccented words. */
-export const toLookupWords = (text: string): string[] =>
+/** Splits `text` into lowercase, unaccented words, with plurals as typed. */
+export const toSurfaceWords = (text: string): string[] =>
   splitWords(
-    (NON_ASCII.test(text) ? text.replace(SYMBOL, ' $& ') : text)
-      .replace(CONJUNCTION_SIGN, ' and ')
-      .replace(FRENCH_ELISION, '$1 '),
-  ).map(toLookupWord);
+    PLAIN_TEXT.test(text)
+      ? text
+      : foldAccents(text.toLowerCase())
+          .replace(ACCENT_AS_APOSTROPHE, "'")
+          .replace(CONJUNCTION_SIGN, ' and ')
+          .replace(SYMBOL, ' $& ')
+          .replace(FRENCH_ELISION, '$1$2 '),
+  );
+
+export const toLookupWord = (surfaceWord: string): string => {
+  if (CONJUNCTION_WORDS.has(surfaceWord)) {
+    return CONJUNCTION;
+  }
+  const singular = singularizeWord(surfaceWord);
+  return singular === surfaceWord ? singular : foldAccents(singular);
+};
+
+/** Splits `text` into lowercase, unaccented, singular words. */
+export const toLookupWords = (text: string): string[] =>
+  toSurfaceWords(text).map(toLookupWord);
 
 /** Spaces are omitted so that "tooth paste" and "toothpaste" share a key. */
 export const toLookupKey = (text: string): string =>
   toLookupWords(text).join('');
 
-/** Returns the form that suggestions match by prefix; it keeps plurals. */
+/** Returns the form that suggestions match by prefix. */
 export const toSearchText = (text: string): string =>
-  foldAccents(splitWords(text).join(' '));
+  toSurfaceWords(text).join(' ');

@@ -12,5 +12,6 @@ export const parseEntry = (
   const [prefix = '', emoji = department.emoji] =
     LEADING_EMOJI.exec(line) ?? [];
   const [term = '', ...synonyms] = line.slice(prefix.length).split(', ');
-  return { term, synonyms, categories: department.categories, emoji };
+  const { categories, isStore = false } = department;
+  return { term, synonyms, categories, emoji, isStore };
 };

@@ -6,8 +6,9 @@ import { formatName } from '../parsing/formatName';
 import { MAX_INPUT_LENGTH, MAX_NAME_LENGTH } from '../parsing/limits';
 import { normalizeName } from '../parsing/normalizeName';
 import { findLastPartIndex } from '../parsing/splitLine';
-import type { Dictionary, DictionaryEntry, Lexicon } from './dictionary';
+import type { Dictionary } from './dictionary';
 import { toSearchText } from './lookupWords';
+import { findSuggestions } from './suggestionIndex';
 
 export interface Suggestion {
   name: string;
@@ -44,28 +45,18 @@ function* findRecentItems(
   }
 }
 
-/** Yields one name per matching entry, in order of rank. */
-function* findDictionaryNames(
-  query: string,
-  lexicon: Lexicon,
-): Generator<RecentItem> {
-  const matchedEntries = new Set<DictionaryEntry>();
-  const candidates = lexicon.candidatesByInitial.get(query.charAt(0)) ?? [];
-  for (const { name, searchText, entry } of candidates) {
-    if (searchText.startsWith(query) && !matchedEntries.has(entry)) {
-      matchedEntries.add(entry);
-      yield { name, normName: normalizeName(name), emoji: entry.emoji };
-    }
-  }
-}
-
 function* findMatches(
   query: string,
   { dictionary, recentItems }: SuggestionOptions,
 ): Generator<RecentItem> {
   yield* findRecentItems(query, recentItems);
   for (const lexicon of dictionary.lexicons) {
-    yield* findDictionaryNames(query, lexicon);
+    for (const { name, entry } of findSuggestions(
+      lexicon.suggestionIndex,
+      query,
+    )) {
+      yield { name, normName: normalizeName(name), emoji: entry.emoji };
+    }
   }
 }
 
