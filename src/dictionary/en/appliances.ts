@@ -8,13 +8,14 @@ export const APPLIANCES: Department[] = [
     entries: [
       'appliances',
       'refrigerator, fridge, freezer, ice maker, wine cooler, wine fridge, beverage cooler',
-      'washing machine, dryer, tumble dryer, washer and dryer',
+      'washing machine, dryer, tumble dryer',
       'dishwasher',
       'oven, stove, range, cooker, cooktop, hob, drip pans',
       'range hood, cooker hood, hood',
       'microwave',
       'vacuum, vacuum cleaner, Hoover, vacuum bags, steam cleaner, Dyson, Bissell, Roomba',
       'Whirlpool, Maytag, Frigidaire, Kenmore, GE, Amana, Electrolux, Hotpoint, Miele',
+      'range cord, range knob, stove knob, stove cover, burner grate, oven rack, oven element, dryer belt, dryer cord, washer hose, washer pan, laundry pedestal, laundry center, stacking kit, front load, top load, side by side, wall oven, warming drawer, ice machine, kegerator, mini fridge, vacuum belt, vacuum filter, carpet sweeper, sweeper, steam mop, floor scrubber, KitchenAid dishwasher, Speed Queen, Haier, Beko, Indesit, Zanussi, Midea, ZLINE, Thermador, Eureka, Oreck',
     ],
   },
   // Car care
@@ -34,7 +35,8 @@ export const APPLIANCES: Department[] = [
       'trailer, hitch, tow strap',
       'gas can, fuel can, jerry can, fuel stabilizer, Sta-Bil, Sea Foam',
       'spark plugs, carburetor, V-belt, drive belt',
-      'ice scraper, snow brush, de-icer, deicer',
+      'ice scraper, snow brush, de-icer',
+      'diesel, fuel additive, injector cleaner, octane booster, stop leak, ATF, two stroke, engine flush, Lucas Oil, STP, Prestone, Quaker State, Rotella, Fram, Chemical Guys, Autoglym, clay bar, rubbing compound, scratch remover, wash mitt, tire foam, tire plug, valve stem, valve caps, tire chains, snow chains, headlight, tail light, brake pads, brake rotors, battery maintainer, trickle charger, battery terminals, OBD2, oil pan, oil can, drip tray, siphon pump, hitch ball, ball mount, trailer jack, car cover, car mats, bike pump, puncture repair, road flares, warning triangle, auto parts',
     ],
   },
 ];

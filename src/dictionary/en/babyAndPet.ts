@@ -14,6 +14,8 @@ export const BABY_AND_PET: Department[] = [
       "🍼 baby bottles, bottle nipples, teats, sippy cup, Dr Brown's, Avent, Tommee Tippee, NUK",
       'pacifier, dummy, soother, teether, teething ring',
       'nappy sacks, Diaper Genie',
+      'baby cream, baby bath, baby soap, Aveeno Baby, Mustela, Baby Dove, Honest Company, Hello Bello, Millie Moon, Little Swimmers, Easy Ups, DryNites, Boogie Wipes, Nuby, Munchkin',
+      'infant formula, follow-on milk, formula powder, Nutramigen, Alimentum, HiPP, SMA, bottle sterilizer, sterilising tablets, changing liners, baby supplies',
     ],
   },
   {
@@ -52,6 +54,8 @@ export const BABY_AND_PET: Department[] = [
       'dog toys, cat toys, chew toys',
       'fish food, fish flakes, rabbit food, hamster food, timothy hay, pet bedding',
       'pet supplies, dog, cat, pet, puppy, kitten',
+      "dog chow, cat chow, puppy chow, Pro Plan, Nutro, Merrick, Orijen, Acana, Eukanuba, Taste of the Wild, Rachael Ray Nutrish, Alpo, Kibbles 'n Bits, Winalot, Harringtons, Go-Cat, Churu, Beggin', Bonio, Schmackos, Scoop Away, Dr Elsey's",
+      'dental chews, dental sticks, pig ears, cat grass, litter box, litter tray, litter scoop, dog bags, doggy bags, guinea pig food, rabbit pellets, fish pellets, turtle food, parrot food, cuttlebone, Kaytee, Tetra',
     ],
   },
   {
@@ -66,7 +70,7 @@ export const BABY_AND_PET: Department[] = [
     categories: ['hardware', 'grocery'],
     emoji: '🐦',
     entries: [
-      'bird seed, birdseed, bird food, suet cakes, fat balls, mealworms, hummingbird nectar',
+      'bird seed, bird food, suet cakes, fat balls, mealworms, hummingbird nectar',
     ],
   },
 ];

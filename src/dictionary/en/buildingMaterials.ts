@@ -17,6 +17,8 @@ export const BUILDING_MATERIALS: Department[] = [
       'panels, paneling, panelling, beadboard, shiplap, wainscoting, tongue and groove, cladding',
       'plexiglass, Perspex, acrylic sheet, polycarbonate, Lexan, glass sheet, pane, fiberglass',
       'sheet metal, steel, stainless steel, aluminum, metal sheet, steel sheet, aluminum sheet, angle iron, flat bar, channel, strut, Unistrut',
+      'plywood sheet, MDF sheet, drywall sheet, plastic sheet, PVC sheet, foam sheet, rubber sheet, copper sheet, brass sheet, polycarbonate sheet, plexiglass sheet, laminate sheet, veneer sheet, roofing sheet, corrugated sheet, insulation sheet, mosaic sheet, vinyl sheet, corrugated, expanded metal, diamond plate, tread plate, round bar, square tube, steel bar, aluminum angle, steel angle, metal',
+      'fir, spruce, whitewood, mahogany, teak, maple board, walnut board, basswood, lauan, Masonite board, LVL, glulam, I-joist, CLS, purlins, lintel, header board, framing, blocking, kiln dried, tanalised, millwork, wood slab, wood round, wood block, shoe molding, scotia, dado rail, picture rail, beading, lattice strip, FRP, Azek, PVC board, acoustic panels',
     ],
   },
   // Walls and insulation
@@ -28,7 +30,8 @@ export const BUILDING_MATERIALS: Department[] = [
       'ceiling tiles, ceiling grid, ceiling medallion, ceiling',
       'insulation, batts, Rockwool, foam board, Owens Corning, vapor barrier, house wrap, radiant barrier, pipe wrap, lagging',
       'spray foam, expanding foam, Great Stuff',
-      'weather stripping, weatherstripping, weatherstrip, weather strip, door sweep, draft stopper, draught excluder',
+      'weather stripping, weatherstrip, door sweep, draft stopper, draught excluder',
+      'insulation roll, loft roll, loft insulation, mineral wool, cellulose, polystyrene, polyiso, XPS, Foamular, Celotex, Kingspan, Reflectix, Knauf, USG, Gyproc, HardieBacker, Wonderboard, GoBoard, Kerdi, Ditra, RedGard, soundproofing, rafter vent, baffle, sill seal, damp proof, DPC, drywall patch, drywall hawk, drywall lift, skim coat, scrim, bonding agent, metal stud, wall stud, resilient channel, cross tee, main tee, wall angle',
     ],
   },
   // Masonry
@@ -44,6 +47,7 @@ export const BUILDING_MATERIALS: Department[] = [
       'rebar, remesh',
       'asphalt, blacktop, tarmac, driveway, bitumen',
       'trowel, float, screed, tamper',
+      'concrete patch, cement mix, sand mix, topping mix, grout mix, stucco mix, play sand, polymeric sand, sharp sand, screed mix, resurfacer, crack filler, cold patch, pothole, parging, pointing, tuckpointing, wall block, wall cap, glass block, deck block, pier block, footing, coping, curb, kerb, cobblestones, setts, boulders, river rock, lava rock, limestone, sandstone, bluestone, ledger stone, decomposed granite, stone dust, chippings, geotextile, wire mesh, gabion, expansion joint',
     ],
   },
   // Roofing and exterior
@@ -59,6 +63,8 @@ export const BUILDING_MATERIALS: Department[] = [
       'stairs, stair treads, treads, risers, stringer, nosing',
       'fence, fencing, pickets, gate, fence post, deck post, wood post, corner post, line post, T-post, post cap, post base, chain link, lattice',
       'chicken wire, hardware cloth, mesh, barbed wire',
+      'roll roofing, roofing roll, roof tiles, roof patch, roof boot, pipe boot, ice and water shield, EPDM, starter strip, snow guard, GAF, gutter cover, gutter screen, gutter scoop, leaf guard, downspout extension, rain chain, J-channel, weatherboard, clapboard, LP SmartSide, trim coil',
+      'deck board, deck tiles, rail kit, railing kit, post sleeve, post skirt, post anchor, post spike, mail post, sign post, metal post, steel post, vinyl post, porch post, gate post, end post, U-post, post driver, top rail, tension band, tension bar, gravel board, feather edge, palings, stair nose, staircase, stairway, fence roll, wire roll, welded wire, poultry netting, electric fence, privacy screen, Fiberon, Veranda',
     ],
   },
   // Doors and windows
@@ -81,20 +87,22 @@ export const BUILDING_MATERIALS: Department[] = [
       'tiles, mosaic, backsplash, splashback, bullnose, porcelain, ceramic, travertine, slate, marble, granite, quartz',
       'grout, tile spacers, Schluter, Mapei',
       'carpet, carpeting, carpet pad, tack strip, transition strip, T-molding',
-      'doormat, door mat, floor mat, welcome mat, rubber mat, matting',
+      'doormat, floor mat, welcome mat, rubber mat, matting',
+      'LVP, LVT, VCT, engineered wood, bamboo flooring, cork roll, underlayment roll, vinyl roll, carpet roll, turf roll, sod roll, carpet tiles, carpet runner, stair runner, gripper, knee kicker, seam binder, carpet bar, threshold bar, wall base, cove base, tapping block, pull bar, subway tile, tile trim, pencil liner, listello, terrazzo, terracotta, quarry tile, grout pen, grout sponge, grout brush, grout bag, leveling system, Daltile, Mohawk, Shaw, TrafficMaster, Armstrong, Laticrete, anti-fatigue mat, garage mat, entrance mat, boot tray, boot scraper',
     ],
   },
   // Cabinets and storage
   {
     categories: ['hardware'],
     entries: [
-      'cabinets, base cabinet, cupboard, countertop, counter top, worktop, butcher block, Formica, toe kick',
+      'cabinets, base cabinet, cupboard, countertop, worktop, butcher block, Formica, toe kick',
       'shelves, shelving, shelving unit, floating shelf, ClosetMaid, closet system, closet organizer, shelf liner',
       'pegboard, slatwall, rack, storage rack, garage',
       'storage bins, storage box, storage tote, bins, crate, Rubbermaid, Sterilite, HDX',
       'trash can, garbage can, dustbin, wheelie bin, recycling bin, wastebasket',
       'moving boxes, moving blanket, stretch wrap, shrink wrap, contractor bags, rubble sacks',
       'squeegee, push broom, clothesline, washing line',
+      'kitchen cabinet, wall cabinet, sink base, cabinet door, drawer front, drawer box, filler strip, end panel, pull-out, wire basket, wire shelf, shelf track, shelf standard, uprights, closet, closet kit, racking, garage storage, overhead storage, wall organizer, bike hook, bike rack, tool rack, tool holder, tool organizer, tool case, job box, truck box, lockers, Gladiator, Elfa, Rev-A-Shelf, Suncast, Keter, Toter, barrel, pallet, dumpster bag, Bagster, Corian, Silestone, Wilsonart',
     ],
   },
 ];

@@ -6,8 +6,8 @@ export const CLOTHING: Department[] = [
   {
     categories: ['other'],
     entries: [
-      'clothes, clothing, apparel, outfit, wear, activewear, sportswear, loungewear, outerwear, menswear, womenswear, workwear',
-      '👕 shirt, T-shirt, tshirt, tee, polo, henley, jersey',
+      'clothes, clothing, apparel, outfit, activewear, sportswear, loungewear, outerwear, menswear, womenswear, workwear',
+      '👕 shirt, T-shirt, tee, polo, henley, jersey',
       '👚 top, blouse, tank top, crop top, tube top, camisole, cami, tunic, bodysuit, halter',
       'sweater, jumper, cardigan, pullover, turtleneck, knitwear',
       'hoodie, sweatshirt, fleece',
@@ -27,6 +27,8 @@ export const CLOTHING: Department[] = [
       '👙 swimsuit, swimwear, bikini, tankini, bathing suit, trunks, rash guard, wetsuit, cover up',
       'onesie, babygrow, sleepsuit, snowsuit, bib',
       'uniform, costume, leotard, apron, lab coat',
+      'dress shirt, button down, flannel shirt, crew neck, V-neck, long sleeve, short sleeve, sleeveless, quarter zip, half zip, sweater vest, twinset, shrug, bolero, peacoat, duster coat, bomber, shacket, cagoule, wind shell, softshell, rainwear, snow pants, salopettes, corduroys, cargos, bermudas, boardshorts, breeches, jodhpurs, palazzo, sweats, tracksuit bottoms, maxi, midi, pinafore, ball gown, wedding dress, cheongsam, hanbok, lehenga, salwar, dashiki, thobe, muumuu',
+      'slip dress, half slip, chemise, negligee, babydoll, bustier, bandeau, girdle, Spanx, boyshorts, G-string, jockstrap, undies, singlet, nightshirt, nightdress, pajama set, housecoat, unitard, swim shorts, monokini, Speedo, layette, sleep sack, burp cloths, medical scrubs, scrub top, maternity wear, knee highs, footies, arm warmers, cummerbund, cravat, ascot, cosplay, fancy dress',
     ],
   },
   // Shoes
@@ -40,6 +42,7 @@ export const CLOTHING: Department[] = [
       'loafers, moccasins, oxfords, brogues, slip-ons',
       'slippers',
       'shoelaces, laces, shoe horn, shoe tree, shoe rack',
+      'Chelsea boots, chukkas, derbies, boat shoes, plimsolls, Mary Janes, slingbacks, court shoes, dress pumps, heel pumps, leather pumps, platform heels, peep toe, huaraches, overshoes, Air Jordan, Air Max, Yeezy, Chuck Taylor, Keds, Clarks, Merrell, Saucony, Teva, Sperry, Steve Madden, Havaianas, Sorel',
     ],
   },
   // Accessories
@@ -55,9 +58,11 @@ export const CLOTHING: Department[] = [
       '👜 handbag, purse, clutch, tote, tote bag, shoulder bag, crossbody bag, messenger bag, satchel, fanny pack, bum bag',
       '🎒 backpack, rucksack, school bag, gym bag, duffel, duffel bag, laptop bag, camera bag, diaper bag, beach bag, travel bag, garment bag',
       '🧳 suitcase, luggage, briefcase, carry-on, luggage tag, packing cubes',
-      'wallet, card holder, money clip, passport holder, keychain, key chain, lanyard',
+      'wallet, card holder, money clip, passport holder, keychain, lanyard',
       '☂️ umbrella',
       'wig, tiara',
+      'fascinator, turban, kippah, sombrero, Stetson, boater, trilby, knit cap, skull cap, newsboy cap, golf cap, graduation cap, neck warmer, pashmina, stole, sash, touchscreen gloves, driving gloves, fingerless gloves, cycling gloves, knit gloves, evening gloves, costume mask, Halloween mask, masquerade mask, aviators, spectacles',
+      'hobo bag, bucket bag, belt bag, sling bag, evening bag, leather bag, weekender, holdall, carryall, book bag, knapsack, daypack, wristlet, coin purse, billfold, hand fan, travel pillow, neck pillow, Samsonite, JanSport, Herschel, Michael Kors, Kate Spade, Louis Vuitton',
     ],
   },
   // Jewellery
@@ -73,13 +78,14 @@ export const CLOTHING: Department[] = [
       'brooch, lapel pin, badge',
       '⌚ watch, wristwatch, watch band, watch strap',
       'diamond, pearls, gemstone',
+      'stud earrings, diamond studs, nose stud, nose ring, ear cuff, cuff, signet, solitaire, cameo, amulet, rosary, dog tags, birthstone, sapphire, emerald, ruby, amethyst, opal, topaz, zirconia, moissanite, sterling silver, chronograph, Rolex, Seiko, Casio, Timex, Swarovski, Pandora',
     ],
   },
   // Brands
   {
     categories: ['other'],
     entries: [
-      'Nike, Adidas, Puma, Reebok, New Balance, Asics, Converse, Vans, Skechers, Crocs, Birkenstock, Ugg, Timberland, Dr Martens, Hoka',
+      'Nike, Adidas, Puma, Reebok, New Balance, Asics, Converse, Skechers, Crocs, Birkenstock, Ugg, Timberland, Dr Martens, Hoka',
       "Levi's, Wrangler, Hanes, Fruit of the Loom, Calvin Klein, Tommy Hilfiger, Ralph Lauren, Under Armour, Lululemon, North Face, Patagonia, Uniqlo, Zara, Old Navy, Gucci, Ray-Ban",
     ],
   },

@@ -29,6 +29,11 @@ export const CONDIMENTS: Department[] = [
       'croutons, bacon bits',
       'condiments, toppings',
       "Hellmann's, Best Foods, Miracle Whip, Kewpie, Hidden Valley, Kraft, French's, Prego, Rao's, Classico, Dolmio, Kikkoman, Lee Kum Kee, Old El Paso, Ortega, Patak's, Sharwood's, Branston, Newman's Own, Sabra, Vlasic, Herdez",
+      'puttanesca, amatriciana, pomodoro, romesco, salsa verde, salsa roja, gremolata, coulis, mignonette, rouille, toum, zhug, amba, muhammara, chermoula, pistou',
+      'nuoc cham, nam pla, prik pao, ssamjang, tsuyu, mentsuyu, tonkatsu, belacan, bagoong, XO sauce, Lao Gan Ma, Huy Fong, Mae Ploy, Thai Kitchen, Blue Dragon, Amoy, La Choy',
+      'sesame paste, anchovy paste, chipotle paste, harissa paste, tikka paste, lemongrass paste, wasabi paste, date paste, guava paste, quince paste, pepper paste, truffle paste, pistachio paste, achiote paste, soybean paste',
+      "chow chow, aji, mojo, Valentina, Texas Pete, Nando's, Encona, Lea and Perrins, Stubb's, Wish-Bone, Marzetti, Litehouse, Primal Kitchen, Sir Kensington's, Vegenaise, Maille, Gulden's, Loyd Grossman, Sacla, Pace salsa",
+      'balsamic cream, horseradish cream, salad toppers',
     ],
   },
   // Spices and seasonings
@@ -65,6 +70,10 @@ export const CONDIMENTS: Department[] = [
       'furikake, togarashi, bonito flakes',
       'MSG, meat tenderizer',
       "McCormick, Lawry's, Mrs Dash, Schwartz, Badia, Zatarain's",
+      'pepper powder, paprika powder, cayenne powder, chipotle powder, chile powder, clove powder, cardamom powder, nutmeg powder, fenugreek powder, mango powder, mushroom powder, tomato powder, cheese powder, masala powder, spice powder, five spice powder, bouillon powder, chicken powder, stock powder, gravy powder, wasabi powder, beet powder, filé powder',
+      'cilantro seeds, anise seeds, dill seeds, cardamom seeds, fenugreek seeds, carom seeds, pomegranate seeds, melon seeds, basil seeds, lotus seeds, mixed seeds',
+      'kalonji, panch phoron, kala namak, kokum, elaichi, dhania, mirch, chaat, hawaij, advieh, mahlab, loomi, urfa, Aleppo, espelette, sansho, shichimi, gomasio, grains of paradise, jerk, pilpil',
+      "steak rub, rib rub, chicken rub, pork rub, salt grinder, Morton, Tony Chachere's, Simply Organic, Spice Islands, MDH, Shan, Aromat, Vegeta, Ajinomoto",
     ],
   },
 ];

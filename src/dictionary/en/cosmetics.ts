@@ -18,8 +18,10 @@ export const COSMETICS: Department[] = [
       'essential oils, tea tree oil, lavender oil, eucalyptus oil, peppermint oil, aromatherapy',
       'self tanner, fake tan, tanning mousse',
       'jade roller, gua sha, derma roller, face brush',
-      'skin care, skincare, skin, facial, anti-aging',
-      "CeraVe, Cetaphil, Neutrogena, Olay, Eucerin, La Roche-Posay, Vanicream, Bioré, Pond's, Noxzema, Avène, Vichy, Bioderma, The Ordinary, No7, AmLactin, Clinique, Kiehl's",
+      'skin care, skin, facial, anti-aging',
+      "CeraVe, Cetaphil, Neutrogena, Olay, Eucerin, La Roche-Posay, Vanicream, Bioré, Noxzema, Avène, Vichy, Bioderma, The Ordinary, No7, AmLactin, Clinique, Kiehl's",
+      'hydrating cream, firming cream, anti-aging cream, retinol cream, collagen cream, brightening cream, whitening cream, gel cream, water cream, snail mucin, ampoule, facial essence, face gel, face lotion, face balm, face pack, face peel, face roller, face steamer, face pads, peel pads, acne pads, toner pads, acne wash, acne gel, spot gel, blemish, pimple, pore, wrinkle, dark spot, under eye patches, eye balm, eye roller, lip mask, lip scrub, lip treatment, sleeping mask, hydrating mask, charcoal mask, peel-off mask, hand mask, gel mask, bentonite, retinoid, bakuchiol, lactic acid, kojic acid, AHA, BHA, thermal water, marula oil, emu oil, carrier oil, frankincense, patchouli, ylang ylang, bergamot oil, self tan, spray tan, tanning mitt, tanning drops',
+      "COSRX, Paula's Choice, Drunk Elephant, Laneige, Tatcha, SkinCeuticals, Dermalogica, Murad, Elemis, Clarins, Shiseido, Weleda, Embryolisse, Mario Badescu, Thayers, Stridex, Mighty Patch, RoC, Inkey List, Hada Labo, Innisfree, St Tropez, Bondi Sands, Body Shop, Bath and Body Works",
     ],
   },
   // Makeup
@@ -34,14 +36,16 @@ export const COSMETICS: Department[] = [
       'face powder, setting powder, pressed powder, loose powder, compact powder, setting spray',
       'blush, blusher, bronzer, contour, rouge',
       'mascara',
-      'eyeliner, eye liner, eye pencil, kohl, kajal',
-      'eyeshadow, eye shadow, palette',
+      'eyeliner, eye pencil, kohl, kajal',
+      'eyeshadow, palette',
       'eyebrow pencil, brow pencil, brow gel, eyebrow, brow',
-      'lipstick, lip gloss, lipgloss, lip liner, lip stain, lip tint, lip oil, lip color, lip',
+      'lipstick, lip gloss, lip liner, lip stain, lip tint, lip oil, lip color, lip',
       'eyelashes, lashes, lash glue, eyelash glue, eyelash curler',
       'makeup remover, makeup wipes, face wipes, facial wipes, cleansing wipes, blotting paper',
       'makeup brush, foundation brush, blush brush, powder brush, eyeshadow brush, makeup sponge, beauty blender, powder puff, compact mirror, makeup mirror, makeup bag',
       "Maybelline, L'Oréal, Revlon, CoverGirl, NYX, Rimmel, Max Factor, Almay, Wet n Wild, Milani, Physicians Formula, Estée Lauder, Lancôme",
+      'powder foundation, mineral powder, translucent powder, finishing powder, bronzing powder, brow powder, illuminator, luminizer, highlighter makeup, face highlighter, contour stick, concealer stick, cheek tint, cheek stain, lip pencil, lip crayon, lip plumper, lip colour, lip cream, lip brush, brow pen, brow wax, brow brush, brow tint, eyeliner pen, eyeliner pencil, liquid liner, gel liner, eye makeup, lash serum, lash lift, lash adhesive, falsies, spoolie, kabuki, concealer brush, contour brush, blending brush, cosmetic sponges, cosmetic wedges, cosmetic bag, toiletry bag, body glitter, face paint, pore primer',
+      'Fenty, NARS, Urban Decay, Too Faced, Tarte, bareMinerals, Charlotte Tilbury, Glossier, Rare Beauty, Morphe, ColourPop, Smashbox, Laura Mercier, Bobbi Brown, Bourjois, Catrice, Barry M, Ardell, Eylure, Real Techniques, EcoTools, Sephora, Ulta',
     ],
   },
   // Nail care
@@ -55,6 +59,7 @@ export const COSMETICS: Department[] = [
       'cuticle, cuticle oil, cuticle cream, cuticle remover, cuticle pusher, cuticle nippers',
       'press-on nails, fake nails, false nails, acrylic nails, gel nails, nail glue, nail tips, nail art, nail stickers',
       'manicure, manicure set, pedicure, pedicure kit',
+      'nail color, nail colour, nail enamel, nail gel, nail oil, nail treatment, nail care, nail wraps, nail strips, nail lamp, nail drill, nail cutter, nail powder, dip powder, acrylic powder, builder gel, polygel, cuticle sticks, orange sticks, Cutex, Orly, Gelish, Olive and June, Dashing Diva',
     ],
   },
   // Fragrance
@@ -62,6 +67,7 @@ export const COSMETICS: Department[] = [
     categories: ['pharmacy'],
     entries: [
       'perfume, cologne, fragrance, eau de toilette, eau de parfum, parfum, body mist',
+      'perfume oil, perfume spray, fragrance mist, cologne spray, toilette spray, parfum spray, rollerball perfume, attar, atomizer, EDT, EDP',
     ],
   },
 ];

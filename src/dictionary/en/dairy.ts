@@ -8,7 +8,7 @@ export const DAIRY: Department[] = [
     emoji: '🥛',
     entries: [
       'whole milk, skim milk, semi skimmed, 2% milk',
-      'soy milk, soymilk, soya milk, almondmilk, oatmilk',
+      'soy milk, soya milk',
       'coconut milk',
       'buttermilk',
       'chocolate milk',
@@ -23,7 +23,9 @@ export const DAIRY: Department[] = [
       'crème fraîche, soured cream, crema, smetana',
       'coconut cream, oat cream, soy cream',
       'Lactaid, Fairlife, Oatly, Alpro, Almond Breeze, Califia, Horizon Organic, Organic Valley, Cravendale, Arla',
-      'Coffee-Mate, Coffeemate, International Delight',
+      'Coffee-Mate, International Delight',
+      'half cream, pouring cream, dairy cream, sweet cream, vanilla cream, Chantilly, Elmlea, malai, khoya, dahi',
+      "whitener, Nutpods, Nestlé Carnation, Eagle Brand, Nido, So Delicious, Planet Oat, Breakstone's, Knudsen, Darigold, Borden, TruMoo, Yazoo, Yeo Valley",
     ],
   },
   // Cheese
@@ -55,6 +57,13 @@ export const DAIRY: Department[] = [
       'curds, quark, fromage frais, labneh, neufchâtel',
       'fondue',
       'Babybel, Boursin, Laughing Cow, Dairylea, Philadelphia, Velveeta, Cheez Whiz, Kraft Singles, Sargento, Tillamook, Cabot, Cathedral City, Daiya, Violife',
+      'Parm, mozz, Parmigiano, scamorza, stracciatella, caciocavallo, Piave',
+      'Reblochon, Époisses, Morbier, Mimolette, Port Salut, Saint André, Cambozola, Appenzeller, Limburger, Tilsit',
+      'Oaxaca cheese, panela, asadero, requesón',
+      'Caerphilly, Cheshire cheese, Dubliner',
+      'kasseri, kefalotyri, akkawi, twaróg, gjetost',
+      'cheese ball, cheese wedge, cheese block, cheese wheel, cheese crumbles',
+      "BelGioioso, Galbani, Polly-O, Frigo, Cracker Barrel, Athenos, Alouette, Kiri, Leerdammer, Castello, Miyoko's, Kite Hill",
     ],
   },
   // Butter, eggs and chilled desserts

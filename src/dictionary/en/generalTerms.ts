@@ -28,8 +28,7 @@ export const GENERAL_TERMS: Department[] = [
       'refills',
       'scissors',
       'string',
-      'glue, super glue, superglue, Krazy Glue',
-      'liquid',
+      'glue, super glue, Krazy Glue',
     ],
   },
   {
@@ -38,7 +37,7 @@ export const GENERAL_TERMS: Department[] = [
       'pods',
       'cups',
       'slices, cubes, flakes, bites, chunks, halves, puffs',
-      'organic, frozen, canned, tinned, dried, smoked, roasted, pickled, sliced, shredded, boneless, unsweetened, unsalted',
+      'canned, tinned, dried, smoked, roasted, pickled, sliced, shredded, boneless, unsweetened, unsalted',
     ],
   },
   {

@@ -7,7 +7,7 @@ export const HAND_TOOLS: Department[] = [
     categories: ['hardware'],
     emoji: '🔧',
     entries: [
-      'tools, hand tools, tool set, tool kit, toolkit, multi-tool, multitool',
+      'tools, hand tools, tool set, tool kit, multi-tool',
       'wrench, spanner, adjustable wrench, pipe wrench, torque wrench, basin wrench',
       'Allen key, Allen wrench, hex key, Torx',
       'socket set, sockets, ratchet, breaker bar, extension bar, universal joint, crowfoot',
@@ -18,6 +18,7 @@ export const HAND_TOOLS: Department[] = [
       'clamps, C-clamp, bar clamp, vise, vice',
       'puller, extractor, pickup tool',
       'tap and die, threader, reamer, deburring tool, flaring tool, bender',
+      'socket adapter, socket rail, impact sockets, deep sockets, hex driver, nut setter, tommy bar, T-handle, pick set, hook set, O-ring pick, seal puller, nut splitter, screw extractor, die set, tap set, thread chaser, Helicoil, lineman, dikes, nibbler, seamer, swaging tool, pipe cutter, tubing cutter, glass cutter, tile cutter, cable cutter, punch down tool, inspection mirror, magnetic tray, bench dog, hold down, clamp pads, Quick-Grip, Bessey, Jorgensen, Crescent wrench, Snap-on, Bahco, Stabila, Starrett, Mitutoyo, Fluke, Olfa, Marshalltown, Bondhus, Draper, Silverline, WEN, Vevor, Hyper Tough',
     ],
   },
   // Striking and cutting
@@ -25,7 +26,7 @@ export const HAND_TOOLS: Department[] = [
     categories: ['hardware'],
     emoji: '🔨',
     entries: [
-      'claw hammer, sledgehammer, sledge hammer, mallet',
+      'claw hammer, sledgehammer, mallet',
       '🪓 axe, ax, hatchet, maul, splitting wedge, mattock, pickaxe, pick axe, machete',
       "crowbar, pry bar, wrecking bar, cat's paw, nail puller, digging bar",
       'chisel, gouge',
@@ -41,6 +42,7 @@ export const HAND_TOOLS: Department[] = [
       'rivet gun, riveter',
       'anvil',
       'wire brush, wire wheel',
+      'ball peen, dead blow, sledge, adze, froe, cant hook, bolster chisel, wrecking tool, pull saw, tenon saw, bow saw, fret saw, snap-off knife, putty blade, scalpel, carving tools, burnisher, honing guide, strop, burr, rotary burr, tool handle, hammer tacker, grommet kit',
     ],
   },
   // Measuring
@@ -50,13 +52,14 @@ export const HAND_TOOLS: Department[] = [
     entries: [
       'level, spirit level, laser level, torpedo level',
       'speed square, framing square, combination square, carpenter square, rafter square, try square, T-square, bevel',
-      'straight edge, straightedge, yardstick, ruler, folding rule, protractor, angle finder',
+      'straight edge, yardstick, ruler, folding rule, protractor, angle finder',
       'calipers, micrometer, gauge, dial indicator',
       'chalk line, chalk reel, marking chalk, plumb bob, mason line, carpenter pencil, lumber crayon, marking flags',
       'stud finder, stud sensor',
       'laser, laser measure, measuring wheel',
       'meter, moisture meter, multimeter, voltmeter, tester, voltage tester',
       'infrared thermometer, thermal camera, inspection camera, borescope',
+      'steel rule, feeler gauge, contour gauge, depth gauge, pressure gauge, marking gauge, string line, line level, transit level, grade rod, rangefinder, distance measurer, clamp meter, circuit finder, test leads, test probe, oscilloscope, tachometer, anemometer, manometer, leak detector, paint marker, paint pen, soapstone, dividers, trammel, measuring',
     ],
   },
   // Storage and access
@@ -64,8 +67,8 @@ export const HAND_TOOLS: Department[] = [
     categories: ['hardware'],
     emoji: '🧰',
     entries: [
-      'toolbox, tool box, tool chest, tool bag, tool belt, tool pouch, holster, tool cabinet, parts organizer, Packout',
-      'workbench, work bench, sawhorse, saw horse, trestle, work table',
+      'toolbox, tool chest, tool bag, tool belt, tool pouch, holster, tool cabinet, parts organizer, Packout',
+      'workbench, sawhorse, trestle, work table',
       'ladder, stepladder, step stool, scaffold, scaffolding, work platform',
       'hand truck, dolly, sack truck, cart, pallet jack, furniture sliders, lifting straps',
       'hoist, winch, pulley, come along, ramp',

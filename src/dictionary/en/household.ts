@@ -12,6 +12,7 @@ export const HOUSEHOLD: Department[] = [
       'Tide, Tide Pods, Gain, Persil, Ariel, Downy, Snuggle, Purex, Woolite, Dreft, Lenor, Suavitel, Arm and Hammer',
       "stain remover, OxiClean, Shout, Vanish, Spray 'n Wash",
       'color catcher, colour catcher, spray starch, wrinkle releaser',
+      'laundry sheets, detergent sheets, laundry tabs, laundry tablets, laundry gel, washing gel, washing capsules, washing pods, detergent pods, detergent powder, laundry booster, fabric spray, linen spray, static guard, bluing, Unstopables, Bounce sheets, Fels-Naptha, Zote, Daz, Surf Excel, Xtra, Carbona, Calgon, Dylon, Rit dye',
     ],
   },
   // Dishwashing
@@ -40,7 +41,10 @@ export const HOUSEHOLD: Department[] = [
       'carpet cleaner, carpet shampoo, floor cleaner, Bona',
       'ammonia, borax, washing soda, soda crystals',
       'air freshener, freshener, room spray, deodorizer, odor eliminator, Febreze, Glade, Air Wick, Poo-Pourri',
-      'mothballs, moth balls',
+      'mothballs',
+      'cleaning powder, scouring powder, cleaning paste, cleaning gel, cleaning solution, cleaning tablets, bleach tablets, toilet tablets, toilet gel, toilet blocks, rim block, bleach spray, bleach wipes, surface wipes, floor wipes, glass wipes, furniture wipes, antibacterial wipes, dusting spray, carpet powder, odor remover, odour remover, odor absorber, spot remover, soap scum remover, floor polish, floor wax, leather conditioner, saddle soap, descaling solution',
+      "Cillit Bang, Viakal, Astonish, Pink Stuff, Flash spray, Fantastik, Spic and Span, Kaboom, Lestoil, Mop and Glo, Old English, Sprayway, Cerama Bryte, OdoBan, Microban, Folex, Resolve carpet, Nature's Miracle, Scotchgard, Renuzit, Ambi Pur, Little Trees, Lemi Shine, Green Gobbler",
+      'plug-in refill, scented oil, reed diffuser, potpourri',
     ],
   },
   // Cleaning equipment
@@ -51,7 +55,7 @@ export const HOUSEHOLD: Department[] = [
       'scrub brush, dish brush, toilet brush, bottle brush',
       '🧹 broom, dustpan, dustpan and brush',
       'mop, mop head, mop pads, mop refills, Swiffer, O-Cedar, Libman, Vileda',
-      'duster, microfiber cloths, microfibre cloths, cleaning cloths, dishcloths, dish cloths, J cloths',
+      'duster, microfiber cloths, microfibre cloths, cleaning cloths, dishcloths, J cloths',
       '🧤 rubber gloves, dish gloves, cleaning gloves, Marigolds',
       'spray bottle',
       'clothespins, clothes pegs',
@@ -61,6 +65,8 @@ export const HOUSEHOLD: Department[] = [
       'matches, lighter, lighter fluid, firelighters, fire starters',
       'charcoal, briquettes, Kingsford',
       'firewood, fire logs, kindling, Duraflame',
+      'cleaning brush, scrubbing brush, washing up brush, dish wand, toilet wand, scrub pads, cleaning pads, SOS pads, Swiffer pads, Swiffer refills, WetJet, dusting cloths, cloths, wet cloths, Spontex, household gloves, washing up gloves, kitchen gloves',
+      'kitchen bags, drawstring bags, trash liners, waste bags, caddy liners, black bags',
     ],
   },
   // Disposables and food storage
@@ -84,13 +90,16 @@ export const HOUSEHOLD: Department[] = [
       'can opener, tin opener, bottle opener, corkscrew, peeler',
       'ice cube tray',
       'SodaStream',
+      'paper products, paper goods, tissue box, Scott towels, Puffs tissues, Scotties, Cushelle',
+      'baking liners, air fryer liners, parchment sheets, foil sheets, deli paper, beeswax wraps, vacuum seal bags, FoodSaver, produce bags, bread bags, treat bags, ice bags, tea filters, bag clips, chip clips',
+      'disposable bowls, plastic bowls, foam plates, foam cups, party cups, portion cups, disposable cutlery, takeout containers, deli containers, meal prep containers, GladWare, pie tins, lollipop sticks, popsicle sticks',
     ],
   },
   // General merchandise
   {
     categories: ['grocery', 'pharmacy'],
     entries: [
-      '🕯️ candles, tea lights, tealights, wax melts, incense',
+      '🕯️ candles, tea lights, wax melts, incense',
       'lint roller',
       '👞 shoe polish',
       "greeting card, birthday card, thank you cards, Christmas cards, sympathy card, anniversary card, wedding card, get well card, Mother's Day card, Father's Day card, Valentine's card, Hallmark",

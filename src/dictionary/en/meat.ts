@@ -8,7 +8,7 @@ export const MEAT: Department[] = [
     emoji: '🥩',
     entries: [
       'meat',
-      'sirloin, ribeye, rib eye, filet mignon, T-bone, porterhouse, New York strip, tri-tip, rump, flank, wagyu, Angus',
+      'sirloin, ribeye, filet mignon, T-bone, porterhouse, New York strip, tri-tip, rump, flank, wagyu, Angus',
       'roast, chuck roast, pot roast, topside, silverside, ground chuck',
       'brisket',
       'tenderloin, loin',
@@ -28,6 +28,11 @@ export const MEAT: Department[] = [
       '🍔 burgers, hamburgers, cheeseburgers, patties',
       'kebabs, kabobs, kofta, souvlaki',
       'carne asada, carnitas, barbacoa, al pastor, birria',
+      'shank, shin of beef, beef cheeks, beef tips, beef strips, beef round, top round, bottom round, eye of round, London broil, prime rib, picanha, entrecôte, chateaubriand, flat iron steak, beef joint',
+      "rack of ribs, riblets, pork roll, pork joint, lamb joint, lamb rack, lamb shoulder, lamb leg, Boston butt, pork knuckle, trotters, pig's feet, fatback, porchetta, crackling",
+      'rabbit meat, wild boar, kangaroo, ostrich',
+      'beef tongue, beef heart, chitterlings, sausage casings',
+      'sliders, meat sticks, beef sticks, rissoles',
     ],
   },
   // Poultry
@@ -45,13 +50,14 @@ export const MEAT: Department[] = [
       'duck, duck breast',
       'goose, quail, pheasant, Cornish hen',
       'poultry',
+      'chicken quarters, leg quarters, turkey legs, turkey crown, duck legs, chicken feet, chicken hearts, chicken bones, wingettes, drumettes, capon, poussin, guinea fowl, partridge, confit, chicken Kiev, cordon bleu',
     ],
   },
   // Cured meat and deli
   {
     categories: ['grocery'],
     entries: [
-      'deli, deli meat, lunch meat, lunchmeat, cold cuts, charcuterie',
+      'deli, deli meat, lunch meat, cold cuts, charcuterie',
       'salami, pepperoni, soppressata, capicola',
       'prosciutto, jamón, speck, bresaola',
       '🥓 pancetta, guanciale, lardons, rashers',
@@ -60,12 +66,14 @@ export const MEAT: Department[] = [
       'bologna, baloney, mortadella',
       'chorizo, nduja, linguiça, merguez',
       '🌭 bratwurst, brats, kielbasa, andouille, knockwurst, chipolatas, bangers, sausage links',
-      '🌭 frankfurters, franks, wieners, hotdogs, corn dogs',
+      '🌭 frankfurters, franks, wieners, corn dogs',
       'black pudding, haggis, scrapple',
       'pâté, liverwurst, terrine, rillettes, foie gras',
       "jerky, biltong, Slim Jim, Jack Link's, Peperami",
       'Spam',
       "Oscar Mayer, Hormel, Tyson, Perdue, Butterball, Jimmy Dean, Johnsonville, Hillshire Farm, Boar's Head, Applegate, Jennie-O, Smithfield, Hebrew National, Foster Farms, Lunchables",
+      'coppa, lardo, saucisson, salchichón, sobrasada, morcilla, longaniza, boudin, boerewors, sujuk, basturma, lap cheong, kabanos, weisswurst, wurst, braunschweiger, saveloy, smokies, hot links',
+      "Ball Park, Eckrich, Buddig, Land O'Frost, Aidells, Bob Evans, Bar-S, Armour, Steak-umm, Bernard Matthews, Mattessons",
     ],
   },
   // Fish
@@ -89,6 +97,8 @@ export const MEAT: Department[] = [
       'caviar, roe, tobiko',
       "fish sticks, fish fingers, fishcakes, fish balls, Gorton's",
       'saltfish, bacalao',
+      'bass fillet, sole, coley, skate wing, John Dory, pompano, pomfret, milkfish, hilsa, rohu, carp, rockfish, sablefish, bluefish, marlin, wahoo, yellowtail, hamachi, orange roughy, whitebait, mullet, gefilte, rollmops, bottarga, ikura, coho',
+      "Chicken of the Sea, John West, Wild Planet, SeaPak, Van de Kamp's",
     ],
   },
   // Shellfish
@@ -105,6 +115,7 @@ export const MEAT: Department[] = [
       '🦑 squid, calamari, cuttlefish',
       '🐙 octopus',
       'shellfish, abalone, escargot',
+      'conch, whelks, winkles, geoduck, sea urchin, littlenecks, Dungeness, crab claws, prawn cocktail, shrimp cocktail',
     ],
   },
 ];

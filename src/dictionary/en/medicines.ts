@@ -13,8 +13,9 @@ export const MEDICINES: Department[] = [
       'suppositories, pessaries',
       'drops, tincture, elixir, linctus',
       'injection, injectable, vial',
-      'drugs, remedy, relief, reliever, OTC, homeopathic, medicated, topical, oral',
+      'drugs, remedy, relief, reliever, OTC, homeopathic, medicated, topical',
       'antibiotics, antiviral, steroids, corticosteroid',
+      'effervescent, dissolvable, sublingual, transdermal, oral suspension, oral solution, oral spray, medicated cream, medicated powder, medicated shampoo, topical cream, topical gel, topical solution, topical spray, relief cream, relief gel, relief spray, relief patches, relief liquid, relief syrup, cold syrup, allergy syrup, allergy spray, extra strength, maximum strength, non-drowsy, dose, dosage, antibacterial cream, healing cream, repair cream',
     ],
   },
   // Pain
@@ -22,7 +23,7 @@ export const MEDICINES: Department[] = [
     categories: ['pharmacy'],
     emoji: '💊',
     entries: [
-      'painkillers, pain killers, pain relief, pain reliever, analgesic, anti-inflammatory, NSAID, fever reducer',
+      'painkillers, pain relief, pain reliever, analgesic, anti-inflammatory, NSAID, fever reducer',
       'naproxen, Aleve',
       "Excedrin, Bayer, Anadin, Ecotrin, Bufferin, BC Powder, Goody's powder, Solpadeine, co-codamol",
       'Midol, Pamprin, Feminax',
@@ -32,6 +33,8 @@ export const MEDICINES: Department[] = [
       'lidocaine, lidocaine patches, benzocaine, numbing cream, anesthetic, capsaicin, menthol, camphor',
       'arnica, arnica gel, arnica cream',
       'headache, migraine, arthritis, pain, fever',
+      "Goody's, Cuprofen, Ibuleve, Panadeine, Hedex, Disprin, Migraleve, Syndol, FeverAll, Percogesic, Aspro",
+      'Absorbine, Capzasin, Theraworx, Stopain, Penetrex, Australian Dream, Arnicare, Traumeel, Zostrix, Deep Freeze gel, Movelat, Volini, white flower oil, magnesium oil, magnesium spray, magnesium flakes, muscle cream, muscle gel, ibuprofen gel, diclofenac gel, lidocaine cream, hemp cream, CBD cream, leg cramps, cramp relief, backache, earache',
     ],
   },
   // Cold and allergy
@@ -49,13 +52,15 @@ export const MEDICINES: Department[] = [
       'nasal spray, nose spray, saline spray, nasal, Afrin, Otrivine, Sinex, oxymetazoline',
       'neti pot, sinus rinse, nasal rinse, NeilMed, Navage, saline',
       'nasal strips, Breathe Right',
-      'antihistamines, allergy, hay fever, hayfever',
+      'antihistamines, allergy, hay fever',
       'Benadryl, diphenhydramine',
       'Claritin, Clarityn, loratadine',
       'Zyrtec, cetirizine, Piriteze, Xyzal, levocetirizine',
       'Allegra, fexofenadine',
       'Piriton, chlorpheniramine',
       'Flonase, Nasacort, Nasonex, Rhinocort, Beconase, Astepro, fluticasone, azelastine',
+      "Triaminic, Contac, Comtrex, Tussin, Buckley's, Sucrets, Dequadin, Difflam, Tyrozets, Jakemans, Soothers lozenges, Vocalzone, Sinutab, Actifed, Day Nurse, Sterimar, Xlear, Ayr, Simply Saline, Little Remedies, Mommy's Bliss, Genexa, Umcka, Primatene, Bronkaid, VapoInhaler, VapoPads, VapoSteam, inhalant, shower steamers",
+      'desloratadine, Alavert, Chlor-Trimeton, Pirinase, mometasone, cromolyn, NasalCrom, nasal gel, nasal wash, sinus wash, throat, mucus, phlegm',
     ],
   },
   // Digestion
@@ -76,6 +81,7 @@ export const MEDICINES: Department[] = [
       'Pedialyte, Dioralyte, rehydration salts',
       'hemorrhoid cream, haemorrhoid cream, hemorrhoids, Preparation H, Anusol, Tucks',
       'pinworm treatment, activated charcoal',
+      "Emetrol, Nauzene, Phazyme, IBgard, FDgard, Iberogast, Colpermin, Senokot-S, Laxido, Cosmocol, Dulcoease, FiberCon, Fleet enema, Pedia-Lax, polyethylene glycol, Andrews salts, Eno, Gelusil, Zegerid, Pyrocalm, Motilium, Kwells, Stugeron, dimenhydrinate, Gravol, DripDrop, Hydralyte, ORS, Germoloids, RectiCare, Ovex, Reese's pinworm, digestive aid, bloating, acid reflux, reflux, stomach, hangover",
     ],
   },
   // Skin treatments
@@ -93,6 +99,7 @@ export const MEDICINES: Department[] = [
       'scar gel, scar cream, scar sheets, Mederma, Bio-Oil',
       'lice treatment, lice, lice shampoo, nit comb, Nix, Hedrin',
       'minoxidil, Rogaine, Regaine, Nizoral, ketoconazole',
+      "Benadryl cream, Anthisan, Eurax, Lanacane, Sarna, Zanfel, Domeboro, Dermoplast, Solarcaine, Unguentine, Bag Balm, Calmoseptine, Zeasorb, Desenex, Fungi-Nail, Balmex, Boudreaux's, Metanium, Cetraben, Diprobase, Doublebase, Oilatum, Dermol, Epaderm, T/Gel, coal tar, MG217, Psoriasin, Herpecin, Campho-Phenique, ScarAway, Kelo-Cote, Cicaplast, Cicalfate, ichthammol, gentian violet, urea cream, calendula, calendula cream, zinc cream, jock itch, rash, rosacea, dermatitis, scabies, sunburn, scar, skin tag remover, stretch mark cream, anti-chafe, chafing, Body Glide, bite cream, sting relief, poison ivy wash, RepHresh, Cystex, Uqora, vaginal, vaginal cream",
     ],
   },
   // Sleep and smoking cessation

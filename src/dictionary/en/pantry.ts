@@ -17,6 +17,7 @@ export const PANTRY: Department[] = [
       'gnocchi, spaetzle',
       'orzo, pastina',
       'Barilla, De Cecco, Ronzoni, Banza, Buitoni',
+      'spaghettini, paccheri, trofie, casarecce, campanelle, radiatori, cavatelli, mafalda, tagliolini, agnolotti, cappelletti, mostaccioli, acini di pepe, fregola, fideo, jumbo shells, stuffed shells, shells and cheese, bow tie pasta, Easy Mac, Pasta Roni, Rummo, Garofalo, Napolina',
     ],
   },
   // Noodles, grains and pulses
@@ -40,6 +41,11 @@ export const PANTRY: Department[] = [
       'split peas, pulses, legumes',
       'hominy',
       'stuffing, Paxo',
+      'somen, japchae, pancit, chow fun, rice sticks, ramyun, Samyang, Buldak, Cup Noodles',
+      'carnaroli, calrose, sona masoori, congee, Lundberg, Mahatma, Nishiki, Near East',
+      'kamut, einkorn, fonio, groats, steel cut, rolled oats, ragi, jowar, bajra, dalia, sabudana',
+      'rajma, mung, gandules, frijoles, lupini, flageolets, ful medames, soya, soy',
+      'Stove Top, Idahoan',
     ],
   },
   // Breakfast
@@ -48,12 +54,13 @@ export const PANTRY: Department[] = [
     emoji: '🥣',
     entries: [
       'muesli',
-      'cornflakes, corn flakes, bran flakes, Frosted Flakes, Frosties',
+      'cornflakes, bran flakes, Frosted Flakes, Frosties',
       "Cheerios, Chex, Rice Krispies, Special K, Raisin Bran, Froot Loops, Lucky Charms, Cap'n Crunch, Cinnamon Toast Crunch, Cocoa Puffs, Coco Pops, Grape-Nuts, Wheaties, Fruity Pebbles, Apple Jacks, Mini-Wheats, Trix",
       'Weetabix, Shreddies, Ready Brek, Alpen',
       'Cream of Wheat, farina',
       "Kellogg's, General Mills, Quaker, Kashi, Nature's Path",
-      'Pop-Tarts, poptarts',
+      'Pop-Tarts',
+      'Honey Bunches of Oats, Corn Pops, Honey Smacks, Golden Grahams, Cookie Crisp, Cocoa Pebbles, Kix, Crispix, All-Bran, Fiber One, Crunchy Nut, Krave, Magic Spoon, Malt-O-Meal, Kodiak, Bear Naked, Weet-Bix, Oatibix, Toaster Strudel, Carnation Breakfast',
     ],
   },
   // Canned and jarred goods
@@ -75,7 +82,11 @@ export const PANTRY: Department[] = [
       'sauerkraut, kimchi',
       'pepperoncini, pimentos, giardiniera',
       'grape leaves, dolmas',
-      "Campbell's, Progresso, Heinz, Hunt's, Del Monte, Dole, Goya, Bush's, Libby's, Swanson, Knorr, Chef Boyardee, SpaghettiOs, Green Giant, Batchelors, Baxters, Mutti",
+      "Campbell's, Progresso, Heinz, Del Monte, Dole, Goya, Libby's, Swanson, Knorr, Chef Boyardee, SpaghettiOs, Green Giant, Batchelors, Baxters, Mutti",
+      'bone broth, Better Than Bouillon, demi-glace, roux, au jus, soup mix, soup base, gravy mix, dip mix, sauce mix, Cup-a-Soup',
+      'chili con carne, cassoulet, bouillabaisse, mulligatawny, harira, rasam, sambar, menudo',
+      'caponata, roasted peppers, sundried tomatoes, pearl onions, caperberries, castelvetrano, escabeche, curtido, takuan, membrillo',
+      'Dinty Moore, Muir Glen, Cento, Pomì, Cirio, Contadina, Red Gold, La Costeña, Rosarita, College Inn, Pacific Foods, Mt Olive, Claussen, Mezzetta, Fray Bentos, Ambrosia, GoGo squeeZ',
     ],
   },
   // Oils and vinegars
@@ -90,6 +101,7 @@ export const PANTRY: Department[] = [
       'vinegar, apple cider vinegar, balsamic',
       'mirin, Shaoxing',
       'Wesson, Mazola, Bertolli, Filippo Berio, Bragg',
+      'rice bran oil, salad oil, garlic oil, basil oil, lemon oil, hazelnut oil, pumpkin seed oil, cottonseed oil, wok oil, veg oil, veggie oil, seed oil, Frylight, olive oil spray, verjus, ACV, Pompeian, Colavita, Chosen Foods',
     ],
   },
   // Spreads and syrups
@@ -104,13 +116,14 @@ export const PANTRY: Department[] = [
       '🍁 maple syrup, syrup',
       'dulce de leche',
       "Smucker's, Bonne Maman, Welch's",
+      "honeycomb, manuka, speculoos, kaya, cajeta, PB, Sun-Pat, Hartley's, Mrs Butterworth's, Torani, Monin",
     ],
   },
   // Nuts, seeds and dried fruit
   {
     categories: ['grocery'],
     entries: [
-      '🥜 peanuts, Planters',
+      '🥜 peanuts',
       'almonds',
       'walnuts',
       'cashews',
@@ -120,12 +133,19 @@ export const PANTRY: Department[] = [
       'macadamias, Brazil nuts, pine nuts',
       'sunflower seeds, pumpkin seeds, pepitas',
       'chia, chia seeds',
-      'flaxseed, flax, flax seeds, linseed',
+      'flaxseed, flax, linseed',
       'hemp seeds, hemp hearts',
       'sesame, sesame seeds, poppy seeds',
       'raisins, sultanas, Craisins, Sun-Maid',
       'prunes',
       'trail mix',
+    ],
+  },
+  // Store brands
+  {
+    categories: ['grocery'],
+    entries: [
+      'Kirkland, Great Value, Good and Gather, Simple Truth, Market Pantry, Private Selection, Signature Select',
     ],
   },
 ];

@@ -23,6 +23,8 @@ export const PLUMBING: Department[] = [
       'plunger, drain snake, snake, drain rods',
       'pump, sump pump, well pump, float switch, pressure tank, expansion tank, tank',
       'septic, septic treatment, Rid-X, sewer',
+      'street elbow, pipe bend, closet bend, bulkhead, saddle valve, saddle tee, branch tee, barb tee, PEX tee, brass tee, drain tee, cross fitting, slip joint, quick connect, push-to-connect, Speedfit, John Guest, Fernco, Uponor, Viega, Charlotte Pipe, Nibco, BrassCraft, Sioux Chief, Watts valve, Zurn, Zoeller, Grundfos, NPT, schedule 40, DWV',
+      'pipe strap, pipe hanger, pipe clip, pipe sleeve, pipe support, pipe insulation, clamp ring, cinch ring, flange ring, split flange, valve box, valve cover, valve key, valve seat, drain cover, drain pan, drain tube, drain kit, floor drain, channel drain, French drain, pop-up drain, waste pipe, soil pipe, standpipe, culvert, dry well, siphon, impeller, circulator, well cap, water meter, water main, leak, faucet cover, freeze protection',
     ],
   },
   // Faucets and water treatment
@@ -37,6 +39,7 @@ export const PLUMBING: Department[] = [
       'water heater, tankless, anode rod, heating element, element, Rheem',
       'water softener, softener salt, salt pellets, reverse osmosis, filtration, filtration system, water dispenser, water cooler',
       'Moen, Kohler, Delta, American Standard, Pfister, Grohe, Hansgrohe, Glacier Bay, Toto, Oatey, Fluidmaster, Korky, Danco, Elkay',
+      'faucet handle, faucet kit, side spray, sprayer head, spray head, spray hose, air gap, sink grid, sink basket, sink mat, vessel sink, undermount, farmhouse sink, drinking fountain, bottle filler, sediment filter, carbon filter, refrigerator filter, fridge filter, filter cartridge, filter housing, whole house filter, RO membrane, Culligan, iSpring, EveryDrop, Rinnai, Navien, AO Smith, Kraus, Peerless, Symmons, Speakman, Brizo, Kingston Brass, Vigo',
     ],
   },
   // Bathroom fixtures
@@ -45,13 +48,15 @@ export const PLUMBING: Department[] = [
     entries: [
       '🚽 toilet, toilet seat, toilet bowl, toilet tank, cistern, bidet, urinal',
       '🚽 flapper, fill valve, flush valve, ballcock, wax ring, flush',
-      '🚿 shower, shower head, showerhead, shower arm, hand shower, shower system, shower kit',
+      '🚿 shower, shower head, shower arm, hand shower, shower system, shower kit',
       '🚿 shower door, shower pan, shower base, shower tray, shower enclosure, shower stall, shower wall, shower niche, shower rod, shower caddy',
       'shower curtain, shower liner, curtain rings',
-      '🛁 bathtub, bath tub, tub, tub surround, whirlpool tub, Jacuzzi',
+      '🛁 bathtub, tub, tub surround, whirlpool tub, Jacuzzi',
       'vanity, vanity top, medicine cabinet, bathroom mirror, vanity mirror',
       'towel bar, towel rail, towel ring, towel rack, towel warmer, robe hook, toilet paper holder, paper towel holder, toilet roll holder, soap dispenser, soap dish',
       'bathroom, bath',
+      'toilet lid, tank lid, tank lever, trip lever, flushometer, flush button, bidet seat, washlet, macerator, closet flange, toilet kit',
+      'shower trim, shower column, shower panel, shower bar, slide bar, shower rail, shower drain, shower screen, shower seat, shower bench, shower basket, shower curb, rain shower, rainhead, handheld shower, tub spout, tub filler, bath panel, bath screen, DreamLine, vanity cabinet, vanity unit, vanity combo, linen cabinet, bathroom cabinet, towel holder, tissue holder, toothbrush holder, soap holder, hand dryer, dispenser',
     ],
   },
   {

@@ -20,6 +20,7 @@ export const PRESCRIPTIONS: Department[] = [
       'acyclovir, aciclovir, valacyclovir, Valtrex',
       'Tamiflu, oseltamivir, Paxlovid',
       'ivermectin, hydroxychloroquine',
+      'ampicillin, cefuroxime, ceftriaxone, cefalexin, moxifloxacin, ofloxacin, tobramycin, gentamicin, neomycin, vancomycin, chloramphenicol, fusidic acid, Fucidin, sulfamethoxazole, famciclovir, itraconazole, mebendazole, albendazole, Malarone, antimalarials, Truvada, Descovy, Biktarvy',
     ],
   },
   // Cardiovascular and metabolic
@@ -41,6 +42,9 @@ export const PRESCRIPTIONS: Department[] = [
       'levothyroxine, Synthroid, thyroid',
       'allopurinol, colchicine',
       'pantoprazole, Protonix, ondansetron, Zofran, promethazine',
+      'benazepril, perindopril, irbesartan, telmisartan, Entresto, nebivolol, labetalol, sotalol, felodipine, hydralazine, isosorbide, amiodarone, flecainide, doxazosin, prazosin, indapamide, chlorthalidone, bumetanide, torsemide, bendroflumethiazide, lovastatin, gemfibrozil, Repatha, rivaroxaban, Pradaxa, Brilinta, heparin, enoxaparin',
+      'glimepiride, pioglitazone, sitagliptin, empagliflozin, dapagliflozin, tirzepatide, liraglutide, Victoza, Saxenda, Rybelsus, Levemir, Tresiba, Basaglar, Humulin, Novolin, phentermine, methimazole, liothyronine',
+      'sucralfate, dicyclomine, metoclopramide, prochlorperazine, mesalamine, Linzess, Creon',
     ],
   },
   // Neurological and psychiatric
@@ -60,6 +64,7 @@ export const PRESCRIPTIONS: Department[] = [
       'meloxicam, celecoxib, Celebrex',
       'muscle relaxant, cyclobenzaprine, baclofen, tizanidine',
       'naloxone, Narcan',
+      'Celexa, Paxil, Pristiq, Trintellix, nortriptyline, doxepin, Klonopin, temazepam, Lunesta, Strattera, atomoxetine, guanfacine, Focalin, Elvanse, modafinil, olanzapine, Latuda, haloperidol, Lamictal, Keppra, Topamax, Depakote, valproate, carbamazepine, phenytoin, Neurontin, memantine, ropinirole, rizatriptan, Nurtec, Ubrelvy, Percocet, Vicodin, Norco, buprenorphine, Suboxone, methadone, naltrexone, Chantix, varenicline, methocarbamol, Flexeril, ketorolac, indomethacin',
     ],
   },
   // Respiratory, hormonal and immune
@@ -78,6 +83,8 @@ export const PRESCRIPTIONS: Department[] = [
       'tretinoin, Retin-A, isotretinoin, Accutane',
       'methotrexate, Humira, alendronate',
       'latanoprost, timolol, Restasis',
+      'Flovent, Breo, Trelegy, Spiriva, Qvar, Fostair, Seretide, Clenil, ipratropium, beclomethasone, methylprednisolone, betamethasone, Betnovate, tacrolimus, Dupixent, Enbrel, azathioprine, tamoxifen, anastrozole, letrozole, Fosamax',
+      'levonorgestrel, norethindrone, Microgynon, Sprintec, Depo-Provera, Premarin, Oestrogel, Clomid, dutasteride, Myrbetriq, phenazopyridine, brimonidine, Lumigan, olopatadine, ketotifen, Xiidra',
     ],
   },
   // Services

@@ -7,7 +7,7 @@ export const SUPPLEMENTS: Department[] = [
     categories: ['pharmacy'],
     emoji: '💊',
     entries: [
-      'multivitamins, multi vitamins, prenatal vitamins, prenatals, gummy vitamins, vitamin gummies',
+      'multivitamins, prenatal vitamins, prenatals, gummy vitamins, vitamin gummies',
       'supplements',
       'vitamin C, ascorbic acid',
       'vitamin D3, D3',
@@ -23,6 +23,8 @@ export const SUPPLEMENTS: Department[] = [
       'iron tablets, iron pills, iron supplement, ferrous sulfate',
       'potassium, selenium, chromium picolinate',
       "Centrum, One A Day, Nature Made, Nature's Bounty, Vitafusion, Olly, Flintstones, Berocca, Vitabiotics, Seven Seas, Solgar, Natrol, Garden of Life, SmartyPants, Spring Valley, PreserVision, Ocuvite",
+      'vit C, vit D, vit B, vitamin B, B1, vitamin powder, vitamin C powder, magnesium powder, calcium chews, methylfolate, pantothenic acid, cholecalciferol, ferrous gluconate, Slow Fe, Feosol, Floradix, Spatone, Feroglobin, manganese, boron, trace minerals, multimineral, colloidal silver, Os-Cal, Viactiv, Slow-Mag, Natural Calm',
+      "Pregnacare, Wellman, Wellwoman, Haliborange, Sanatogen, Geritol, L'il Critters, Nature's Way, Nature's Truth, Sundown, Jarrow, Thorne, Pure Encapsulations, Life Extension, Nordic Naturals, MegaFood, New Chapter, Doctor's Best, Puritan's Pride, Qunol, MegaRed, Goli, MaryRuth's, GNC, Holland and Barrett, Blackmores, Swisse, Jamieson",
     ],
   },
   // Other supplements
@@ -48,6 +50,9 @@ export const SUPPLEMENTS: Department[] = [
       'CBD, CBD oil, hemp oil',
       'propolis, royal jelly, bee pollen',
       'weight loss, appetite suppressant, orlistat, Hydroxycut',
+      'Prevagen, Neuriva, nootropics, adaptogens, Nutrafol, Viviscal, Estroven, Amberen, menopause, prostate, immune support, immune, joint support, Move Free, Instaflex, Vital Proteins, Align probiotic, Bio-Kult, Renew Life, AG1',
+      'NAC, NAD, NMN, SAM-e, alpha lipoic acid, astaxanthin, lycopene, zeaxanthin, bromelain, nattokinase, serrapeptase, colostrum, D-mannose, glycine, tryptophan, tyrosine, citrulline, beta alanine, betaine, HMB, CLA, ZMA, phosphatidylserine, monolaurin',
+      "reishi, cordyceps, chaga, lion's mane, shilajit, tribulus, tongkat ali, bacopa, boswellia, triphala, gotu kola, garcinia, guarana, feverfew, hawthorn, slippery elm, mullein, passionflower, vitex, dong quai, red yeast rice, horse chestnut, cat's claw, devil's claw, olive leaf extract, grape seed extract, green tea extract, oil of oregano, oregano oil, borage oil, salmon oil, Rescue Remedy, detox, cleanse, fat burner",
     ],
   },
   // Nutrition
