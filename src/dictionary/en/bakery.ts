@@ -102,6 +102,7 @@ export const BAKERY: Department[] = [
       'leavening, raising agent, sodium bicarbonate, rennet, koji, pickling lime, Sure-Jell',
       'matzo meal, flax meal, mealie meal, maize, Maseca, Maizena, sooji, rava',
       "pastry sheets, pastry cases, tart shells, vol-au-vents, kataifi, breading, tempura mix, cornbread mix, cookie mix, bread mix, waffle mix, scone mix, pudding mix, Angel Delight, Dream Whip, Marshmallow Fluff, Jet-Puffed, Wilton, Gold Medal, Domino sugar, Tate and Lyle, Lyle's, Clabber Girl, Jus-Rol, Aunt Jemima, Pearl Milling",
+      'baking chips',
     ],
   },
 ];

@@ -50,7 +50,7 @@ export const CLOTHING: Department[] = [
     categories: ['other'],
     entries: [
       '🧢 hat, beanie, baseball cap, ball cap, swim cap, flat cap, trucker cap, snapback, beret, fedora, visor, bonnet, balaclava, earmuffs',
-      '🧣 scarf, scarves, shawl, bandana, snood, gaiter, hijab, veil',
+      '🧣 scarf, shawl, bandana, snood, gaiter, hijab, veil',
       '🧤 mittens, winter gloves, leather gloves, ski gloves, wool gloves, ski mask',
       'belt, buckle, suspenders',
       '👔 tie, necktie, bow tie, cufflinks, tie clip, pocket square, handkerchief',

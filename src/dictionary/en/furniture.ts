@@ -15,7 +15,7 @@ export const FURNITURE: Department[] = [
       '🛏️ bed, bed frame, bunk bed, daybed, headboard, footboard, box spring, bedroom set',
       'mattress, mattress topper, mattress pad, mattress protector, air mattress',
       'nightstand, dresser, chest, chest of drawers, drawers, wardrobe, armoire, dressing table',
-      'bookcase, bookshelf, bookshelves, sideboard, buffet, credenza, hutch, china cabinet, display cabinet, TV stand, TV cabinet, TV unit, entertainment center',
+      'bookcase, bookshelf, sideboard, buffet, credenza, hutch, china cabinet, display cabinet, TV stand, TV cabinet, TV unit, entertainment center',
       'coat rack, hall tree, wine rack, magazine rack, room divider',
       'hammock',
       'crib, cot, bassinet, cradle, high chair, playpen, changing pad',

@@ -30,7 +30,7 @@ export const GARDEN: Department[] = [
       'plants, houseplants, seedlings, annuals, perennials, bedding plants, ground cover',
       '🌳 trees, shrubs, bushes, hedge, sapling, vines, topiary, bonsai',
       '🎄 Christmas tree, tree stand, wreath, garland',
-      '🌵 succulents, cactus, cacti',
+      '🌵 succulents, cactus',
       'ferns, hostas, ivy, pothos, monstera, philodendron, ficus, dracaena, peace lily',
       'petunias, geraniums, marigold plants, begonias, impatiens, pansies, zinnias, chrysanthemums, dahlias, lobelia, coleus, salvia, poinsettia',
       'hydrangea, azalea, rhododendron, camellia, gardenia, hibiscus, lilac, magnolia, clematis, wisteria, peonies, lavender, rose bush',
@@ -115,7 +115,7 @@ export const GARDEN: Department[] = [
   {
     categories: ['hardware'],
     entries: [
-      'mole trap, mole repellent, vole, deer repellent, animal trap, live trap, Havahart, Victor trap, Catchmaster, Amdro, Advion, Mosquito Bits, bird spikes, bird netting, decoy, slug killer, snail bait, ants, roaches, cockroach, wasps, hornets, aphids, gnats, fruit flies, mice, rats, bifenthrin, pyrethrin, malathion, Home Defense',
+      'mole trap, mole repellent, vole, deer repellent, animal trap, live trap, Havahart, Victor trap, Catchmaster, Amdro, Advion, Mosquito Bits, bird spikes, bird netting, decoy, slug killer, snail bait, ants, roaches, cockroach, wasps, hornets, aphids, gnats, fruit flies, rats, bifenthrin, pyrethrin, malathion, Home Defense',
     ],
   },
 ];

@@ -68,4 +68,19 @@ export const GENERAL_TERMS: Department[] = [
     categories: ['hardware'],
     entries: ['tape', 'filter', 'remover', 'gloves', 'strips', 'liners'],
   },
+  // Paper
+  {
+    categories: ['grocery', 'hardware'],
+    entries: ['paper'],
+  },
+  // Materials
+  {
+    categories: ['hardware'],
+    entries: ['chalk'],
+  },
+  // Rubs
+  {
+    categories: ['grocery', 'pharmacy'],
+    entries: ['rub'],
+  },
 ];

@@ -27,7 +27,7 @@ export const HAND_TOOLS: Department[] = [
     emoji: '🔨',
     entries: [
       'claw hammer, sledgehammer, mallet',
-      '🪓 axe, ax, hatchet, maul, splitting wedge, mattock, pickaxe, pick axe, machete',
+      '🪓 axe, ax, hatchet, maul, splitting wedge, mattock, pickaxe, machete',
       "crowbar, pry bar, wrecking bar, cat's paw, nail puller, digging bar",
       'chisel, gouge',
       'punch, center punch, nail set, awl, bradawl, scriber',

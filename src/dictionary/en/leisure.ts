@@ -8,12 +8,12 @@ export const LEISURE: Department[] = [
     entries: [
       '🧸 toys, teddy bear, teddy, stuffed animals, plush, plushie, Squishmallows',
       'dolls, dollhouse, Barbie, action figure, figure, Funko, puppet',
-      'Lego, Duplo, building blocks, toy blocks, wooden blocks, building set, magnetic tiles, Playmobil, playset, play set',
+      'Lego, Duplo, building blocks, toy blocks, wooden blocks, building set, magnetic tiles, Playmobil, playset',
       'toy car, Hot Wheels, RC car, train set, model train, model kit, toy truck, diecast, robot, dinosaur',
       "🧩 puzzle, jigsaw puzzle, Rubik's cube",
       '🎲 games, board games, chess, chess board, checkers, backgammon, dominoes, dice, mahjong, Monopoly, Scrabble, Jenga, Uno',
       'playing cards, trading cards, flash cards, tarot cards, poker chips, Pokémon',
-      'Play-Doh, play dough, playdough, slime, Silly Putty, kinetic sand, modeling clay',
+      'Play-Doh, play dough, slime, Silly Putty, kinetic sand, modeling clay',
       'Nerf, water gun, water pistol, toy gun, blaster',
       'kite, yo-yo, frisbee, boomerang, hula hoop, jump rope, skipping rope, pogo stick, fidget spinner, spinning top',
       'rattle, rocking horse, play mat, play kitchen, play food, playhouse, swing, swing set, sandbox, trampoline, ball pit, pool float, pool noodles, piñata',
@@ -61,6 +61,13 @@ export const LEISURE: Department[] = [
       'storybook, audiobook, hardback, memoir, biography, encyclopedia, thesaurus, anthology, guidebook, yearbook, poetry, map, coloring book, sketch pad, drawing pad, legal pad, writing pad, ink pad, stamp pad, construction paper, cardstock, copy paper, graph paper, poster board, cork board, bulletin board, chalkboard, dry erase board, hole punch, pencil sharpener, fountain pen, file folders, business cards, school supplies, office supplies',
       'bass guitar, guitar strap, guitar pedal, guitar amp, mandolin, fiddle, harp, accordion, trombone, tuba, oboe, bassoon, French horn, bagpipes, kazoo, ocarina, kalimba, tambourine, maracas, bongos, cajón, snare, metronome, music stand, mouthpiece, rosin, LP, soundtrack, box set',
       'knitting, crochet, sewing, quilting, cross stitch, needlepoint, bobbins, thimble, pin cushion, seam ripper, sewing pattern, sewing kit, elastic, interfacing, fat quarters, felt, tulle, sequins, rhinestones, pom poms, googly eyes, pipe cleaners, washi tape, polymer clay, pottery, loom, gouache, pastels, oil paints, paint by numbers, diamond painting, Mod Podge, calligraphy, art supplies, craft supplies, crafts',
+    ],
+  },
+  // Services that contain a store term
+  {
+    categories: ['other'],
+    entries: [
+      'dry cleaning, dry cleaner, haircut, hair appointment, oil change, gas station, gasoline, petrol, email, voicemail, blog post, library',
     ],
   },
 ];

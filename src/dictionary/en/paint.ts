@@ -14,7 +14,7 @@ export const PAINT: Department[] = [
       "sealer, waterproofer, waterproofing, coating, wood preservative, creosote, Drylok, Thompson's WaterSeal",
       'linseed oil, tung oil, Danish oil, teak oil, decking oil, butcher block oil, paste wax, finishing wax, wood conditioner',
       'Behr, Valspar, Sherwin-Williams, Benjamin Moore, Glidden, Dulux, Farrow and Ball, Rust-Oleum, Krylon, Minwax, Varathane, Cabot stain, Ronseal, Cuprinol, Hammerite',
-      'interior paint, exterior paint, latex paint, masonry paint, touch up paint, touch up pen, stain marker, gel stain, stain and sealer, paint and primer, wood oil, deck oil, decking stain, hardwax oil, cedar oil, furniture oil, furniture wax, beeswax, wood wax, Briwax, Osmo, Watco, spar varnish, floor finish, matte finish, flat finish, gloss finish, whitewash, elastomeric, gelcoat, rust converter, galvanizing spray, undercoating, Plasti Dip, pigment, Floetrol, Penetrol, knotting, wood hardener, damp seal, PPG, Olympic stain, Sikkens, Sadolin, Sandtex, Ready Seal, Zar, General Finishes, Dutch Boy',
+      'interior paint, exterior paint, latex paint, masonry paint, touch up paint, touch up pen, stain marker, gel stain, wood oil, deck oil, decking stain, hardwax oil, cedar oil, furniture oil, furniture wax, beeswax, wood wax, Briwax, Osmo, Watco, spar varnish, floor finish, matte finish, flat finish, gloss finish, whitewash, elastomeric, gelcoat, rust converter, galvanizing spray, undercoating, Plasti Dip, pigment, Floetrol, Penetrol, knotting, wood hardener, damp seal, PPG, Olympic stain, Sikkens, Sadolin, Sandtex, Ready Seal, Zar, General Finishes, Dutch Boy',
     ],
   },
   // Preparation

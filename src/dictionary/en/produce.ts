@@ -110,6 +110,7 @@ export const PRODUCE: Department[] = [
       '🌽 corn cobs, elote',
       'zoodles, mirepoix, succotash',
       'sugar cane, banana leaves, squash blossoms',
+      'root vegetables',
     ],
   },
   // Chillies

@@ -56,6 +56,7 @@ export const SNACKS: Department[] = [
       'confectionery, candy corn, cotton candy, candyfloss, jawbreakers, gobstoppers, gumdrops, gumballs, lemon drops, pear drops, humbugs, jelly babies, fruit pastilles, fruit chews, dolly mixture, allsorts, turrón, peanut butter cups, chocolate buttons, chocolate coins, Easter eggs',
       "Hi-Chew, Trolli, Warheads, Pop Rocks, Ring Pop, Pez, Laffy Taffy, SweeTarts, Hot Tamales, Mamba, Maoam, Rowntree's, Percy Pig, Hubba Bubba",
       "🍫 3 Musketeers, Baby Ruth, PayDay bar, Milk Duds, Whoppers, Rolo, Junior Mints, Raisinets, Hershey's Kisses, Russell Stover, Ritter Sport, Tony's Chocolonely, Green and Black's, Dairy Milk, Crunchie, Wispa, Yorkie, After Eight, Thorntons, Dove chocolate, Galaxy chocolate",
+      'peach rings, gummy rings, candy necklace, fruit basket, pineapple rings, apple rings, calamari rings',
     ],
   },
   {

@@ -108,7 +108,7 @@ export const TOILETRIES: Department[] = [
     categories: ['pharmacy', 'grocery'],
     entries: [
       'sanitary pads, sanitary towels, sanitary napkins, maxi pads, period pads, menstrual pads, overnight pads, maternity pads, Always pads',
-      'panty liners, pantyliners',
+      'panty liners',
       'Tampax, Kotex, Playtex, Stayfree, Carefree, Bodyform, Lil-Lets',
       'menstrual cup, menstrual disc, DivaCup, period underwear',
       "feminine wash, feminine wipes, feminine hygiene, feminine products, intimate wash, douche, Summer's Eve, Femfresh",
