@@ -33,7 +33,7 @@ export const BABY_PET: Department[] = [
     emoji: '🐾',
     entries: [
       'Futter, Tierfutter',
-      'Leckerlis, Leckerli',
+      'Leckerlis',
       'Kauknochen',
       'Kotbeutel',
       'Streu',

@@ -7,7 +7,7 @@ export const EVERYDAY: Department[] = [
     entries: [
       '🥛 Milch',
       '🍞 Brot',
-      '🥚 Eier, Ei',
+      '🥚 Eier',
       '🧈 Butter',
       '🧀 Käse',
       '🍅 Tomaten, Paradeiser',

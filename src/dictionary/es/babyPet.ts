@@ -40,6 +40,10 @@ export const BABY_PET: Department[] = [
       'alpiste',
       'heno',
       'Whiskas, Purina, Pedigree',
+      'comida húmeda',
+      'hueso para perro',
+      'lecho para mascotas, viruta para roedores',
+      'alimento para peces, comida para peces',
     ],
   },
   {
