@@ -114,6 +114,9 @@ export const loadRecordRepository = async (
     unreadableCount: invalidCount,
 
     saveRecords: (records, { isPending }) => {
+      if (records.length === 0) {
+        return;
+      }
       const changes = records.map(record => ({ record, isPending }));
       persistence.writeValues(
         Object.fromEntries(
