@@ -14,7 +14,7 @@ export const FASTENERS: Department[] = [
       'Tackerklammern, Klammern, Krampen',
       'Reißzwecken, Reißnägel',
       'Drahtstifte',
-      'Ösen',
+      'Ösen, Öse',
       'Gewindestange, Gewinde, Gewindeeinsatz',
       'Splinte',
       'Abstandshalter, Distanzhülsen',
@@ -23,6 +23,8 @@ export const FASTENERS: Department[] = [
       'Befestigung, Befestigungsmaterial',
       'Eisenwaren',
       'Spax',
+      'Dichtungsring, Spannring, Sprengring, Klemmring',
+      'Gewindestifte, Spannstifte',
     ],
   },
   {

@@ -45,7 +45,7 @@ export const HOME: Department[] = [
       'Spiegel',
       'Bild, Poster, Gemälde',
       'Bilderrahmen',
-      'Vase',
+      'Vase, Vasen',
       'Kerzenständer, Kerzenhalter',
       'Figur, Statue',
       'Deko, Dekoration',

@@ -27,7 +27,7 @@ export const HOUSEHOLD: Department[] = [
       'Räucherstäbchen',
       '🕯️ Teelichter, Teelicht',
       'Gefrierbeutel, Frühstücksbeutel, Beutel',
-      'Tüten',
+      'Tüten, Tüte',
       'Gelbe Säcke, Gelber Sack',
       'Butterbrotpapier',
       'Muffinförmchen',

@@ -75,7 +75,7 @@ export const PANTRY: Department[] = [
       'Walnussöl, Erdnussöl',
       'Frittierfett, Kokosfett, Pflanzenfett',
       'Balsamico',
-      'Soße, Sauce',
+      'Soße, Soßen, Sauce',
       'Sojasoße, Sojasauce',
       'Passata, passierte Tomaten, Sugo',
       'Pesto',
@@ -190,6 +190,15 @@ export const PANTRY: Department[] = [
       'Feinkost',
       'Proviant',
       'Geschenkkorb',
+      'Würfel',
+      'Stäbchen',
+      'Käseplatte, Wurstplatte',
+      'Prinzenrolle, Biskuitrolle',
+      'Nussschnecke, Rosinenschnecke',
+      'Apfeltaschen, Quarktaschen',
+      'Ananasringe',
+      'Lauchstange, Selleriestange',
+      'Hähnchenstreifen, Putenstreifen',
     ],
   },
   {
@@ -215,5 +224,17 @@ export const PANTRY: Department[] = [
       'Garam Masala',
       'Sumach',
     ],
+  },
+  {
+    categories: ['grocery', 'pharmacy', 'hardware'],
+    entries: ['Paste'],
+  },
+  {
+    categories: ['grocery', 'pharmacy'],
+    entries: ['Pulver'],
+  },
+  {
+    categories: ['grocery', 'hardware'],
+    entries: ['Scheiben'],
   },
 ];

@@ -6,7 +6,7 @@ export const PERSONAL_CARE: Department[] = [
     emoji: '🧴',
     entries: [
       'Creme',
-      'Gel',
+      'Gel, Gele',
       'Lotion, Bodylotion',
       'Balsam',
       'Gesichtscreme, Tagescreme, Nachtcreme',
@@ -162,6 +162,14 @@ export const PERSONAL_CARE: Department[] = [
       'Vichy',
       'La Roche-Posay',
       'Bübchen',
+      'Nasenöl',
+      'Lippenöl',
+      'Pflegeöl',
+      'Gesichtsmilch, Pflegemilch',
+      'Haarklemmen',
+      'Pflegestift',
+      'Warzenstift, Riechstift, Inhalierstift',
+      'Pflegeset',
     ],
   },
 ];

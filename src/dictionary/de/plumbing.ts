@@ -27,7 +27,7 @@ export const PLUMBING: Department[] = [
       'Gitter',
       'Stöpsel, Stopfen',
       'Perlator, Strahlregler',
-      'Düse',
+      'Düse, Düsen',
       'Kartusche',
       'Teflonband, Dichtband, Dichtungsband',
       'Pömpel, Saugglocke',

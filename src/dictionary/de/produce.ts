@@ -77,7 +77,7 @@ export const PRODUCE: Department[] = [
       'Rettich, Radi',
       'Meerrettich, Kren',
       'Rote Bete, Rote Beete, Randen',
-      'Rüben',
+      'Rüben, Rübe',
       'Pastinaken',
       'Schwarzwurzeln, Petersilienwurzel',
       'Topinambur',

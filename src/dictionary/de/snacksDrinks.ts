@@ -146,6 +146,6 @@ export const SNACKS_DRINKS: Department[] = [
   },
   {
     categories: ['grocery', 'pharmacy', 'hardware'],
-    entries: ['Öl'],
+    entries: ['Öl, Öle'],
   },
 ];

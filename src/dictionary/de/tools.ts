@@ -28,7 +28,7 @@ export const TOOLS: Department[] = [
       'Klingen, Abbrechklingen',
       'Taschenmesser',
       'Blechschere',
-      'Säge',
+      'Säge, Sägen',
       'Stichsäge',
       'Kreissäge',
       'Kappsäge, Gehrungssäge',

@@ -188,6 +188,12 @@ export const BUILDING: Department[] = [
       'alcohol de quemar',
       'combustible',
       'gasolina',
+      'pasta para juntas',
+      'papel de pared',
+      'bolsas para escombros',
+      'pincel para pintura',
+      'gel decapante',
+      'barra antipánico',
     ],
   },
 ];

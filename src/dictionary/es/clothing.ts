@@ -138,6 +138,9 @@ export const CLOTHING: Department[] = [
       'tobillera de plata',
       'relicario',
       'medalla',
+      'pañuelo de seda',
+      'guantes de invierno',
+      'bolsa de playa',
     ],
   },
 ];

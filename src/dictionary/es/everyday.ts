@@ -6,7 +6,7 @@ export const EVERYDAY: Department[] = [
     categories: ['grocery'],
     entries: [
       '🥛 leche',
-      '🍞 pan',
+      '🍞 pan, panes',
       '🥚 huevos',
       '🍅 tomates, jitomates',
       '🥔 patatas, papas',

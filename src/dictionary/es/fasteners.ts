@@ -26,6 +26,7 @@ export const FASTENERS: Department[] = [
       'abrazaderas',
       'bridas, cinchos, precintos',
       'sujetadores de cables, fijaciones',
+      'tacos de nylon, tacos de plástico, tacos de pladur',
     ],
   },
   {
@@ -108,8 +109,12 @@ export const FASTENERS: Department[] = [
       'percha de pared',
       'malacate',
       'tarraja',
-      'red',
+      'red, redes',
       'cordón',
     ],
+  },
+  {
+    categories: ['grocery', 'hardware'],
+    entries: ['tacos'],
   },
 ];

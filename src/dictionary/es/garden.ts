@@ -100,6 +100,8 @@ export const GARDEN: Department[] = [
       'antorcha',
       'partidor de leña',
       'tractor cortacésped',
+      'sal de piscina',
+      'pastillas de cloro',
     ],
   },
 ];

@@ -90,7 +90,7 @@ export const LEISURE: Department[] = [
       'calendario',
       'álbum',
       'bolígrafos, boli, lapicero',
-      'lápiz, lápices',
+      'lápices',
       'rotuladores, marcadores, plumones',
       'crayones, ceras de colores',
       'acuarelas, témperas',

@@ -145,6 +145,11 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'limpiador de oídos',
       'diafragma',
       'DIU',
+      'soporte ortopédico',
+      'medidor de colesterol',
+      'bolsa de hielo instantáneo',
+      'calcetines para diabéticos',
+      'zapato ortopédico, bota ortopédica',
     ],
   },
   {

@@ -49,7 +49,7 @@ export const PRODUCE: Department[] = [
       '🎃 calabaza, zapallo, auyama, ayote',
       '🌽 maíz, elotes, choclo, mazorcas',
       'coliflor',
-      '🥬 col, repollo, berza, lombarda',
+      '🥬 col, coles, repollo, berza, lombarda',
       'coles de Bruselas',
       '🥬 acelgas',
       '🥬 kale',

@@ -159,6 +159,13 @@ export const TOOLS: Department[] = [
       'troquel',
       'electrodos de soldadura',
       'hilo de soldar',
+      'mango de hacha, mango de pala',
+      'cuchillo multiusos',
+      'banco de sierra',
+      'dados hexagonales, juego de dados',
+      'regla de nivel',
+      'lápiz de obra',
+      'pasta de soldar',
     ],
   },
   {

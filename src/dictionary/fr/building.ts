@@ -183,6 +183,12 @@ export const BUILDING: Department[] = [
       'tablette en bois',
       'menuiserie',
       'maçonnerie',
+      'pâte à joint',
+      'gel décapant',
+      'papier de masquage',
+      'tapis de porte',
+      'sac de ciment, sac de sable',
+      'bouton de sonnette',
     ],
   },
 ];

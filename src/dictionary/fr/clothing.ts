@@ -131,6 +131,8 @@ export const CLOTHING: Department[] = [
       'médaillon, médaille',
       'breloques',
       'parure',
+      'porte-documents',
+      "gants d'hiver",
     ],
   },
 ];

@@ -25,6 +25,8 @@ export const FASTENERS: Department[] = [
       'cales',
       'collier de serrage, serre-câbles, colliers Colson, attaches',
       'fixations',
+      'collier de fixation, collier de plomberie',
+      'bague de serrage',
     ],
   },
   {

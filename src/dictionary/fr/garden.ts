@@ -107,6 +107,8 @@ export const GARDEN: Department[] = [
       'filet anti-oiseaux',
       'balai à gazon',
       'tracteur tondeuse',
+      'pastilles de chlore',
+      'sac de terreau',
     ],
   },
 ];

@@ -186,6 +186,11 @@ export const HOME: Department[] = [
       'carte son',
       'mémoire, barrette de mémoire',
       'électronique',
+      'batterie de cuisine',
+      'pince de cuisine',
+      'porte-bouteilles',
+      'câble de charge',
+      'support TV',
     ],
   },
 ];

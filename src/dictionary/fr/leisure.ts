@@ -141,6 +141,7 @@ export const LEISURE: Department[] = [
       'trophée',
       'sifflet',
       'chronomètre',
+      'planche à voile',
     ],
   },
 ];

@@ -147,6 +147,9 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'diaphragme',
       'gants chirurgicaux, gants médicaux',
       'matériel médical',
+      'ceinture de maintien',
+      'bande adhésive médicale',
+      'chaussures orthopédiques',
     ],
   },
   {

@@ -171,6 +171,13 @@ export const PANTRY: Department[] = [
       'colombo',
       "piment d'Espelette",
       'essence de vanille',
+      "poudre de cacao, poudre de noisettes, poudre d'ail, poudre de curry",
+      "extrait de café, extrait d'amande",
+      'graines de cumin, graines de coriandre',
+      'pavé de rumsteck',
+      'plaque de chocolat, barre de chocolat',
+      "pointes d'asperges",
+      'plateau de fromages',
     ],
   },
   {

@@ -32,6 +32,11 @@ export const PERSONAL_CARE: Department[] = [
       'savonnette',
       'Nivea',
       'Dove',
+      'eau nettoyante',
+      'lait après-soleil',
+      '🦷 pâte dentifrice, pâte à dents',
+      'mousse hydratante',
+      'bain de pieds',
     ],
   },
   {
@@ -171,6 +176,8 @@ export const PERSONAL_CARE: Department[] = [
       'mousse pour cheveux',
       'mousse de douche',
       'peinture pour le visage, peinture corporelle',
+      'crayon khôl',
+      'crayon correcteur',
     ],
   },
   {

@@ -28,7 +28,7 @@ export const SNACKS_DRINKS: Department[] = [
       'crackers, craquelins, Tuc',
       'barres de céréales, barres chocolatées, barres tendres, barres protéinées',
       '🍪 cookies',
-      '🍪 biscuits sablés, petits-beurre, palets bretons',
+      '🍪 biscuits sablés, sablés bretons, petits-beurre, palets bretons',
       '🍪 spéculoos',
       'boudoirs',
       'Oreo',

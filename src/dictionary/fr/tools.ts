@@ -158,6 +158,11 @@ export const TOOLS: Department[] = [
       'carotteuse',
       'burineur',
       'pince-étau',
+      "couteau à placo, couteau d'électricien",
+      'ciseaux à tôle',
+      'table de soudage',
+      'règle alu',
+      'aiguille tire-fil',
     ],
   },
   {
