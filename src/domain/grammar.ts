@@ -32,6 +32,8 @@ export interface Grammar {
   headPosition: 'first' | 'last';
   /** True when nouns are joined into one word that ends with its head. */
   hasClosedCompounds: boolean;
+  /** True when a capital letter does not mark a term as a brand. */
+  capitalizesNouns: boolean;
   /** True when a to-do puts its verb last: "Paket abschicken". */
   hasFinalVerbs: boolean;
   /** Replacements that reduce an unaccented singular word to its stem. */

@@ -25,6 +25,7 @@ export const GRAMMAR: Grammar = {
 
   headPosition: 'last',
   hasClosedCompounds: true,
+  capitalizesNouns: true,
   hasFinalVerbs: true,
   stemRules: [
     [/([aou])e/g, '$1'],

@@ -30,11 +30,12 @@ export const GRAMMAR: Grammar = {
     grit, ply, percent, degree, degrees, spf, proof, way, gang, pin, prong,
     piece, tier, speed, stroke, cycle, ring, hole, step, hour, hr, day, week,
     month, year, minute, by, to, for, or, cent, dollar, dollars, euro, euros,
-    bucks, grain, sided, person, pole, port, drawer, light, blade, point, star`),
+    bucks, grain, sided, person, pole, port, point`),
   partitives: ['of'],
 
   headPosition: 'last',
   hasClosedCompounds: false,
+  capitalizesNouns: false,
   hasFinalVerbs: false,
   stemRules: [[/(?:ie|y|e)$/, '']],
   stopWords: parseList(`

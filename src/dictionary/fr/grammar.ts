@@ -27,6 +27,7 @@ export const GRAMMAR: Grammar = {
 
   headPosition: 'first',
   hasClosedCompounds: false,
+  capitalizesNouns: false,
   hasFinalVerbs: false,
   stemRules: [
     [/([^e])aux$/, '$1al'],

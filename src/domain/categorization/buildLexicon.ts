@@ -20,8 +20,11 @@ interface WordForms {
   stem: string;
 }
 
+const CAPITALIZED = /^[A-Z]/;
+
 const addTerm = (
-  { grammar, entriesByKey, entriesByStem, wordStatistics }: Lexicon,
+  { grammar, entriesByKey, entriesByStem, brandKeys, wordStatistics }: Lexicon,
+  name: string,
   wordForms: WordForms[],
   entry: DictionaryEntry,
 ): void => {
@@ -36,6 +39,9 @@ const addTerm = (
   const stemKey = stems.join('');
   if (!entriesByKey.has(key)) {
     entriesByKey.set(key, entry);
+  }
+  if (!grammar.capitalizesNouns && CAPITALIZED.test(name)) {
+    brandKeys.add(key);
   }
   // "Mix in" must not be found by "mix": a stem key omits only inner words.
   const hasContentAtEdges =
@@ -65,6 +71,7 @@ export function* buildLexicon({
     grammarIndex: buildGrammarIndex(grammar),
     entriesByKey: new Map(),
     entriesByStem: new Map(),
+    brandKeys: new Set(),
     wordStatistics: new Map(),
     spellingIndex: new Map(),
     suggestionIndex: new Map(),
@@ -92,7 +99,7 @@ export function* buildLexicon({
       const entry = parseEntry(line, department);
       for (const name of [entry.term, ...entry.synonyms]) {
         const surfaceWords = toSurfaceWords(name);
-        addTerm(lexicon, surfaceWords.map(registerWord), entry);
+        addTerm(lexicon, name, surfaceWords.map(registerWord), entry);
         addSuggestion(lexicon.suggestionIndex, {
           name,
           surfaceWords,

@@ -29,6 +29,8 @@ export interface Lexicon {
   entriesByKey: Map<string, DictionaryEntry>;
   /** Keyed by the joined stems of every term and synonym. */
   entriesByStem: Map<string, DictionaryEntry>;
+  /** The keys of the terms that are capitalized as proper nouns. */
+  brandKeys: Set<string>;
   wordStatistics: WordStatistics;
   spellingIndex: SpellingIndex;
   suggestionIndex: SuggestionIndex;

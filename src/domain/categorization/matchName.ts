@@ -5,16 +5,10 @@ import {
   matchStoreName,
   stripShoppingVerbs,
 } from './matchErrand';
-import {
-  matchDecidingModifier,
-  matchHeadPhrase,
-  matchInnerPhrase,
-  matchWeakPhrase,
-  matchWordUsage,
-  splitClauses,
-} from './matchNounPhrase';
+import { matchDecidingModifier, matchNounPhrase } from './matchNounPhrase';
 import { findEntry, segmentPhrases } from './segmentPhrases';
 import { findSpelling, MIN_TYPO_WORD_LENGTH } from './spellingIndex';
+import { splitClauses } from './splitClauses';
 import { splitCompound } from './splitCompound';
 import {
   isKnownToken,
@@ -29,23 +23,14 @@ interface Reading {
   tokens: Token[];
 }
 
-const findFirst = <Input, Output>(
-  inputs: Input[],
-  match: (input: Input) => Output | undefined,
-): Output | undefined => {
-  for (const input of inputs) {
-    const output = match(input);
-    if (output) {
-      return output;
-    }
-  }
-  return undefined;
-};
+const NO_STORE: DictionaryMatch = { categories: ['other'] };
 
-const matchWholeName = ({
-  tokens,
-  lexicon,
-}: Reading): DictionaryMatch | undefined => findEntry(tokens, lexicon);
+const matchWholeName = (readings: Reading[]): DictionaryMatch | undefined =>
+  readings
+    .map(({ tokens, lexicon }) =>
+      lexicon.entriesByKey.get(tokens.map(t => t.word).join('')),
+    )
+    .find(Boolean);
 
 const splitCompounds = ({ tokens, lexicon }: Reading): Reading => ({
   lexicon,
@@ -54,7 +39,7 @@ const splitCompounds = ({ tokens, lexicon }: Reading): Reading => ({
     : tokens,
 });
 
-const matchPhrases = (reading: Reading): DictionaryMatch | undefined => {
+const matchReading = (reading: Reading): DictionaryMatch | undefined => {
   const { lexicon } = reading;
   const tokens = stripShoppingVerbs(reading.tokens, lexicon);
   const phrases = segmentPhrases(tokens, lexicon);
@@ -63,35 +48,34 @@ const matchPhrases = (reading: Reading): DictionaryMatch | undefined => {
     findEntry(tokens, lexicon) ??
     matchStoreName(phrases) ??
     matchErrandVerb(tokens, lexicon) ??
-    (hasChoreVerb(tokens, lexicon) ? { categories: ['other'] } : undefined) ??
+    (hasChoreVerb(tokens, lexicon) ? NO_STORE : undefined) ??
     matchDecidingModifier(clauses, lexicon) ??
-    matchHeadPhrase(clauses, lexicon) ??
-    matchInnerPhrase(clauses, lexicon)
+    matchNounPhrase(clauses, lexicon)
   );
 };
 
-const matchWeakEvidence = ({
-  tokens,
-  lexicon,
-}: Reading): DictionaryMatch | undefined => {
-  const clauses = splitClauses(segmentPhrases(tokens, lexicon), lexicon);
-  return matchWordUsage(clauses, lexicon) ?? matchWeakPhrase(clauses);
-};
+/** Counts the letters that are part of a dictionary term. */
+const measureCoverage = ({ tokens, lexicon }: Reading): number =>
+  tokens
+    .filter(token => isKnownToken(token, lexicon))
+    .reduce((sum, token) => sum + token.surfaceWord.length, 0);
 
-const countKnownTokens = ({ tokens, lexicon }: Reading): number =>
-  tokens.filter(token => isKnownToken(token, lexicon)).length;
+const getTermLengths = ({ tokens, lexicon }: Reading): number[] =>
+  segmentPhrases(tokens, lexicon).flatMap(phrase =>
+    phrase.entry &&
+    !lexicon.grammarIndex.weakWords.has(phrase.tokens.map(t => t.word).join(''))
+      ? [phrase.tokens.length]
+      : [],
+  );
 
 const correctTypos = (
   { tokens, lexicon }: Reading,
-  readings: Reading[],
+  isKnown: boolean[],
 ): Reading => ({
   lexicon,
   tokens: tokens.map((token, index) => {
-    const isKnown = readings.some(reading =>
-      isKnownToken(reading.tokens[index] ?? token, reading.lexicon),
-    );
     const spelling =
-      !isKnown && token.surfaceWord.length >= MIN_TYPO_WORD_LENGTH
+      !isKnown[index] && token.surfaceWord.length >= MIN_TYPO_WORD_LENGTH
         ? findSpelling(lexicon.spellingIndex, token.surfaceWord)
         : undefined;
     return spelling ? toToken(spelling, lexicon) : token;
@@ -107,17 +91,38 @@ export const matchName = (
     lexicon,
     tokens: surfaceWords.map(word => toToken(word, lexicon)),
   }));
-  const exactMatch = findFirst(readings, matchWholeName);
+  const exactMatch = matchWholeName(readings);
   if (exactMatch) {
     return exactMatch;
   }
-  readings.sort((a, b) => countKnownTokens(b) - countKnownTokens(a));
-  const splitReadings = readings.map(splitCompounds);
-  return (
-    findFirst(splitReadings, matchPhrases) ??
-    findFirst(readings, reading =>
-      matchPhrases(correctTypos(reading, readings)),
-    ) ??
-    findFirst(splitReadings, matchWeakEvidence)
+  const isKnown = surfaceWords.map((_word, index) =>
+    readings.some(({ tokens, lexicon }) =>
+      isKnownToken(tokens[index]!, lexicon),
+    ),
   );
+  const candidates = readings
+    .map(reading => {
+      const split = splitCompounds(reading);
+      const corrected = correctTypos(reading, isKnown);
+      const useCorrected =
+        corrected.tokens.some(
+          (token, index) => token !== reading.tokens[index],
+        ) &&
+        (Math.max(0, ...getTermLengths(corrected)) >
+          Math.max(0, ...getTermLengths(split)) ||
+          (split.tokens.length > reading.tokens.length &&
+            findEntry(corrected.tokens, reading.lexicon)));
+      return {
+        reading: useCorrected ? corrected : split,
+        coverage: measureCoverage(split) + (useCorrected ? 0.5 : 0),
+      };
+    })
+    .sort((a, b) => b.coverage - a.coverage);
+  for (const { reading } of candidates) {
+    const match = matchReading(reading);
+    if (match) {
+      return match;
+    }
+  }
+  return undefined;
 };

@@ -1,12 +1,25 @@
 import type { Category } from '../category';
 
-/** For each stem, the categories of every term that has it in each role. */
-export type WordStatistics = Map<string, WordUsage>;
+/** How many terms have a word in one role: in total, and per category. */
+export type CategoryCounts = Record<Category | 'total', number>;
 
 export interface WordUsage {
-  asHead: Category[][];
-  asModifier: Category[][];
+  asHead: CategoryCounts;
+  asModifier: CategoryCounts;
 }
+
+/** The usage of each stem across the terms of one language. */
+export type WordStatistics = Map<string, WordUsage>;
+
+const createCounts = (): CategoryCounts => ({
+  total: 0,
+  grocery: 0,
+  pharmacy: 0,
+  hardware: 0,
+  bank: 0,
+  post_office: 0,
+  other: 0,
+});
 
 export const addWordUsage = (
   statistics: WordStatistics,
@@ -16,14 +29,12 @@ export const addWordUsage = (
 ): void => {
   let usage = statistics.get(stem);
   if (!usage) {
-    usage = { asHead: [], asModifier: [] };
+    usage = { asHead: createCounts(), asModifier: createCounts() };
     statistics.set(stem, usage);
   }
-  usage[role].push(categories);
+  const counts = usage[role];
+  counts.total += 1;
+  for (const category of categories) {
+    counts[category] += 1;
+  }
 };
-
-/** Returns the number of `samples` that include `category`. */
-export const countCategory = (
-  samples: Category[][],
-  category: Category,
-): number => samples.filter(categories => categories.includes(category)).length;

@@ -113,7 +113,12 @@ export const extractQuantity = (
     const match = matchQuantity(part, dictionary);
     if (match?.quantity) {
       const name = stripListMarkers(match.name);
+      // "6 cups" names a product; "2 lb" does not.
+      const isBareUnit =
+        dictionary.patterns.amountOnly.test(part) &&
+        !isKnownTerm(name, dictionary);
       if (
+        !isBareUnit &&
         NAME_CHARACTER.test(name) &&
         match.quantity.length <= MAX_QUANTITY_LENGTH &&
         !dictionary.patterns.attributiveAmount.test(match.quantity)

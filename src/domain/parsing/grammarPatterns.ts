@@ -3,6 +3,8 @@ import type { Grammar } from '../grammar';
 /** Regular expressions for the parser, compiled from the grammars' word lists. */
 export interface GrammarPatterns {
   conjunction: RegExp;
+  /** Matches text that ends with a preposition and a space. */
+  trailingPreposition: RegExp;
   /** Matches the text after the conjunction in "two and a half". */
   halfSuffix: RegExp;
   /** Matches text that is a number or an amount and nothing else. */
@@ -63,6 +65,9 @@ export const compileGrammarPatterns = (
 
   return {
     conjunction: new RegExp(`(?<=^|\\s)${conjunction}(?=\\s|$)`, 'gi'),
+    trailingPreposition: compile(
+      ` ${joinWords(grammar => grammar.prepositions)} $`,
+    ),
     halfSuffix: compile(`^ ${half}${WORD_END}`),
     amountOnly: compile(`^(?:${amount}|${count})$`),
     leadingAmount: compile(`^(${amount}) (?:${partitive})?(.*)$`),
@@ -76,7 +81,8 @@ export const compileGrammarPatterns = (
     dimensions: compile(`^\\d+(?: ${TIMES} \\d+|${TIMES} \\d+)${WORD_END}`),
     trailingQuantities: [
       compile(`^(.*\\D) ${TIMES} (${INTEGER})$`),
-      compile(`^(.+?)(?: ${TIMES}|×)(${INTEGER})$`),
+      compile(`^(.+) ${TIMES}(${INTEGER})$`),
+      compile(`^(.*\\D)×(${INTEGER})$`),
       compile(`^(.+) (${INTEGER}) ?[x×]$`),
       compile(`^(.+?)(?::| [-–]) (${amount}|${INTEGER})$`),
       compile(`^(.+?) (${amount})$`),

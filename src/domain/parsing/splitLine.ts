@@ -32,6 +32,29 @@ const maskBrackets = (line: string): string => {
   return maskedLine + line.slice(maskedLine.length);
 };
 
+/** Removes the bullets, numbering and checkboxes at the start of `text`. */
+export const stripListMarkers = (text: string): string =>
+  text.trim().replace(LIST_MARKERS, '');
+
+const separatesItems = (
+  conjunction: string,
+  textBefore: string,
+  textAfter: string,
+  dictionary: Dictionary,
+): boolean => {
+  const { amountOnly, halfSuffix, trailingPreposition } = dictionary.patterns;
+  const isInsideNumber =
+    halfSuffix.test(textAfter) && amountOnly.test(stripListMarkers(textBefore));
+  // In "tubo en Y", the letter names a shape.
+  const isLetterName =
+    conjunction.length === 1 && trailingPreposition.test(textBefore);
+  return (
+    !isInsideNumber &&
+    !isLetterName &&
+    !isInsidePhrase(textBefore, textAfter, dictionary)
+  );
+};
+
 /** Returns the ranges of `line` between separators and conjunctions. */
 const findPartRanges = (
   line: string,
@@ -46,13 +69,7 @@ const findPartRanges = (
       const { 0: conjunction, index = 0 } = match;
       const textBefore = segment.slice(partStart, index);
       const textAfter = segment.slice(index + conjunction.length);
-      const isInsideNumber =
-        dictionary.patterns.halfSuffix.test(textAfter) &&
-        dictionary.patterns.amountOnly.test(stripListMarkers(textBefore));
-      if (
-        !isInsideNumber &&
-        !isInsidePhrase(textBefore, textAfter, dictionary)
-      ) {
+      if (separatesItems(conjunction, textBefore, textAfter, dictionary)) {
         ranges.push([segmentStart + partStart, segmentStart + index]);
         partStart = index + conjunction.length;
       }
@@ -62,10 +79,6 @@ const findPartRanges = (
   }
   return ranges;
 };
-
-/** Removes the bullets, numbering and checkboxes at the start of `text`. */
-export const stripListMarkers = (text: string): string =>
-  text.trim().replace(LIST_MARKERS, '');
 
 /** Splits `text` into non-empty parts, one per item, in input order. */
 export const splitLine = (text: string, dictionary: Dictionary): string[] =>
