@@ -7,6 +7,7 @@ export const WATCH_PROTOCOL_VERSION = 1;
 /** With 20 stores beside it, a snapshot fits the 65,536 bytes of a live reply on watchOS. */
 export const MAX_SNAPSHOT_BYTES = 52_000;
 export const MAX_ACKNOWLEDGED_COMMANDS = 50;
+export const LIVE_MESSAGE_TIMEOUT_MS = 15_000;
 export const MAX_STORE_NAME_LENGTH = 60;
 const MAX_DICTATION_LENGTH = 5000;
 const MAX_TIME = Date.UTC(9000, 0);
@@ -130,3 +131,17 @@ export const parseWatchMessage = (json: string): WatchMessage | ErrorReply => {
     return buildErrorReply('invalidMessage');
   }
 };
+
+const escapeCodeUnit = (codeUnit: string): string =>
+  `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/**
+ * Returns JSON in ASCII, whose length is its size in bytes on every transport.
+ * A binary property list stores any other string as UTF-16, at twice the size.
+ */
+export const encodeJson = (value: object): string =>
+  JSON.stringify(value).replace(/[^ -~]/g, escapeCodeUnit);
+
+/** Swift's JSON decoder rejects a whole message that has an unpaired surrogate. */
+export const removeLoneSurrogates = (text: string): string =>
+  text.replace(/[\uD800-\uDFFF]/gu, '');
