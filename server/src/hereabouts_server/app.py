@@ -31,7 +31,7 @@ async def get_health() -> HealthResponse:
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     state = app.state
     async with listen_to_other_processes(state.engine, state.notifier):
-        with schedule_jobs(state.engine, state.write_queue):
+        with schedule_jobs(state.write_queue):
             yield
     state.write_queue.close()
     state.engine.dispose()

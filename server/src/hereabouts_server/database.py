@@ -63,15 +63,22 @@ def configure_postgresql(connection: DBAPIConnection, _record: object) -> None:
 
 
 @contextmanager
+def begin_write(engine: Engine) -> Iterator[Connection]:
+    """Open a transaction that may read before it writes. On SQLite it holds the write lock."""
+    with engine.begin() as connection:
+        if engine.dialect.name == "sqlite":
+            # The sqlite3 module emits BEGIN only before INSERT, UPDATE and DELETE.
+            connection.exec_driver_sql("BEGIN IMMEDIATE")
+        yield connection
+
+
+@contextmanager
 def begin_maintenance(engine: Engine) -> Iterator[Connection]:
     """Open a transaction that waits for the maintenance transactions of other processes."""
-    with engine.begin() as connection:
+    with begin_write(engine) as connection:
         if engine.dialect.name == "postgresql":
             connection.execute(text(f"SET LOCAL lock_timeout = '{MAINTENANCE_TIMEOUT_SECONDS}s'"))
             connection.execute(select(func.pg_advisory_xact_lock(MAINTENANCE_LOCK_ID)))
-        else:
-            # The sqlite3 module emits BEGIN only before INSERT, UPDATE and DELETE.
-            connection.execute(text("BEGIN IMMEDIATE"))
         yield connection
 
 

@@ -6,7 +6,6 @@ from contextlib import contextmanager
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import Engine
 
 from hereabouts_server.errors import DATABASE_UNAVAILABLE_ERRORS, summarize_database_error
 from hereabouts_server.sync.maintenance import purge_tombstones
@@ -15,21 +14,21 @@ from hereabouts_server.write_queue import WriteQueue
 logger = logging.getLogger(__name__)
 
 
-async def run_purge(engine: Engine, write_queue: WriteQueue) -> None:
+async def run_purge(write_queue: WriteQueue) -> None:
     try:
-        await purge_tombstones(engine, write_queue, datetime.now(UTC))
+        await purge_tombstones(write_queue, datetime.now(UTC))
     except DATABASE_UNAVAILABLE_ERRORS as error:
         logger.warning("Purge postponed to the next run: %s", summarize_database_error(error))
 
 
 @contextmanager
-def schedule_jobs(engine: Engine, write_queue: WriteQueue) -> Iterator[None]:
+def schedule_jobs(write_queue: WriteQueue) -> Iterator[None]:
     """Purge tombstones now and every hour, on the running event loop."""
     scheduler = AsyncIOScheduler(timezone=UTC)
     scheduler.add_job(
         run_purge,
         "interval",
-        args=[engine, write_queue],
+        args=[write_queue],
         hours=1,
         next_run_time=datetime.now(UTC),
         misfire_grace_time=None,

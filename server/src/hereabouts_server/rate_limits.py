@@ -2,12 +2,13 @@
 
 import ipaddress
 import math
+import threading
 import time
+from collections import Counter
+from collections.abc import Callable
 
 import limits
 from fastapi import HTTPException, Request
-from limits.storage import MemoryStorage
-from limits.strategies import FixedWindowRateLimiter
 
 from hereabouts_server.errors import NO_STORE
 
@@ -32,19 +33,36 @@ def get_client_key(request: Request) -> str:
 
 
 class RateLimiter:
-    def __init__(self, rate: str, subject: str) -> None:
+    """A fixed window that all clients share, so that one step forgets every address.
+
+    The memory storage of `limits` instead scans all of its keys up to 100 times a second.
+    """
+
+    def __init__(self, rate: str, subject: str, clock: Callable[[], float] = time.monotonic):
         self._limit = limits.parse(rate)
         self._subject = subject
-        self._strategy = FixedWindowRateLimiter(MemoryStorage())
+        self._clock = clock
+        self._window_end = -math.inf
+        self._count_by_client: Counter[str] = Counter()
+        self._lock = threading.Lock()
 
-    def consume(self, request: Request) -> None:
-        """Count `request`, and raise a 429 if its client is over the limit."""
+    def count_request(self, request: Request) -> bool:
+        """Count `request`, and return whether its client is within the limit."""
         client_key = get_client_key(request)
-        if self._strategy.hit(self._limit, client_key):
-            return
-        reset_time = self._strategy.get_window_stats(self._limit, client_key).reset_time
-        retry_after = max(1, math.ceil(reset_time - time.time()))
-        raise HTTPException(
+        with self._lock:
+            if self._clock() >= self._window_end:
+                self._window_end = self._clock() + self._limit.get_expiry()
+                self._count_by_client.clear()
+            self._count_by_client[client_key] += 1
+            return self._count_by_client[client_key] <= self._limit.amount
+
+    def enforce_limit(self, request: Request) -> None:
+        if not self.count_request(request):
+            raise self.build_error()
+
+    def build_error(self) -> HTTPException:
+        retry_after = max(1, math.ceil(self._window_end - self._clock()))
+        return HTTPException(
             429,
             f"Too many {self._subject}: the limit is {self._limit}.",
             headers={"Retry-After": str(retry_after), **NO_STORE},
@@ -52,4 +70,4 @@ class RateLimiter:
 
 
 async def limit_places_requests(request: Request) -> None:
-    request.app.state.places_limiter.consume(request)
+    request.app.state.places_limiter.enforce_limit(request)

@@ -20,7 +20,7 @@ def purge_after(engine):
 
     async def purge(days):
         write_queue = WriteQueue(engine)
-        await purge_tombstones(engine, write_queue, datetime.now(UTC) + timedelta(days=days))
+        await purge_tombstones(write_queue, datetime.now(UTC) + timedelta(days=days))
         write_queue.close()
 
     return purge

@@ -1,8 +1,9 @@
 """The tombstone purge, and the generation reset that follows a restore."""
 
 from datetime import datetime, timedelta
+from functools import partial
 
-from sqlalchemy import Engine, delete, select, update
+from sqlalchemy import Connection, Engine, delete, select, update
 
 from hereabouts_server.sync.cursor import create_generation
 from hereabouts_server.sync.models import sync_lists, sync_records
@@ -11,42 +12,37 @@ from hereabouts_server.write_queue import WriteQueue
 TOMBSTONE_RETENTION = timedelta(days=30)
 
 
-def find_lists_to_purge(engine: Engine, cutoff: int) -> set[int]:
+def find_lists_to_purge(connection: Connection, cutoff: int) -> set[int]:
     is_expired = sync_records.c.tombstone_received_at <= cutoff
-    with engine.connect() as connection:
-        return set(connection.scalars(select(sync_records.c.list_id).where(is_expired)))
+    return set(connection.scalars(select(sync_records.c.list_id).where(is_expired)))
 
 
-def purge_list(engine: Engine, list_id: int, cutoff: int) -> None:
+def purge_list(connection: Connection, list_id: int, cutoff: int) -> None:
     """Delete the list's tombstones that were received up to `cutoff`, in Unix seconds."""
-    update_list = update(sync_lists).where(sync_lists.c.id == list_id)
-    with engine.begin() as connection:
-        # Takes the list's write lock first, as a push does, on either database.
-        watermark = connection.execute(
-            update_list.values(purge_watermark=sync_lists.c.purge_watermark).returning(
-                sync_lists.c.purge_watermark
-            )
-        ).scalar_one()
-        purged_sequences = connection.scalars(
-            delete(sync_records)
-            .where(
-                sync_records.c.list_id == list_id, sync_records.c.tombstone_received_at <= cutoff
-            )
-            .returning(sync_records.c.sequence)
-        ).all()
-        connection.execute(
-            update_list.values(
-                purge_watermark=max([watermark, *purged_sequences]),
-                record_count=sync_lists.c.record_count - len(purged_sequences),
-            )
+    # The list is locked before its records, as in a push.
+    watermark = connection.execute(
+        select(sync_lists.c.purge_watermark).where(sync_lists.c.id == list_id).with_for_update()
+    ).scalar_one()
+    purged_sequences = connection.scalars(
+        delete(sync_records)
+        .where(sync_records.c.list_id == list_id, sync_records.c.tombstone_received_at <= cutoff)
+        .returning(sync_records.c.sequence)
+    ).all()
+    connection.execute(
+        update(sync_lists)
+        .where(sync_lists.c.id == list_id)
+        .values(
+            purge_watermark=max([watermark, *purged_sequences]),
+            record_count=sync_lists.c.record_count - len(purged_sequences),
         )
+    )
 
 
-async def purge_tombstones(engine: Engine, write_queue: WriteQueue, now: datetime) -> None:
+async def purge_tombstones(write_queue: WriteQueue, now: datetime) -> None:
     """Purge one list at a time, between pushes. Several processes may run this at once."""
     cutoff = int((now - TOMBSTONE_RETENTION).timestamp())
-    for list_id in await write_queue.run(find_lists_to_purge, engine, cutoff):
-        await write_queue.run(purge_list, engine, list_id, cutoff)
+    for list_id in await write_queue.run(partial(find_lists_to_purge, cutoff=cutoff)):
+        await write_queue.run(partial(purge_list, list_id=list_id, cutoff=cutoff))
 
 
 def replace_generations(engine: Engine) -> int:

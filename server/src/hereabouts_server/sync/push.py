@@ -1,10 +1,11 @@
-"""Merges pushed records into a list, in one transaction."""
+"""Merges pushed records into a list."""
 
 import time
 from collections.abc import Callable, Sequence
+from enum import Enum, auto
 from functools import cache
 
-from sqlalchemy import Connection, Engine, Insert, Table, bindparam, select, update
+from sqlalchemy import Connection, Insert, Table, bindparam, select, update
 from sqlalchemy.dialects import postgresql, sqlite
 
 from hereabouts_server.sync.cursor import create_generation
@@ -15,13 +16,12 @@ from hereabouts_server.sync.schemas import SyncRecord
 
 MAX_LIST_RECORDS = 10_000
 
-# Takes the list's write lock until the commit. Sequence numbers therefore become visible in
-# ascending order, and a pull cannot pass one that is still uncommitted.
-RESERVE_SEQUENCES = (
-    update(sync_lists)
-    .where(sync_lists.c.token_hash == bindparam("list_token_hash"))
-    .values(last_sequence=sync_lists.c.last_sequence + bindparam("reserved_count"))
-    .returning(*sync_lists.c["id", "last_sequence", "record_count"])
+# The list stays locked until the commit. Sequence numbers therefore become visible in ascending
+# order, and a pull cannot pass one that is still uncommitted.
+LOCK_LIST = (
+    select(*sync_lists.c["id", "last_sequence", "record_count"])
+    .where(sync_lists.c.token_hash == bindparam("token_hash"))
+    .with_for_update()
 )
 SELECT_VERSIONS = select(*sync_records.c["id", "updated_at", "device_id", "is_deleted"]).where(
     sync_records.c.list_id == bindparam("list_id"),
@@ -30,8 +30,11 @@ SELECT_VERSIONS = select(*sync_records.c["id", "updated_at", "device_id", "is_de
 UPDATE_LIST = update(sync_lists).where(sync_lists.c.id == bindparam("list_id"))
 
 
-class ListFullError(Exception):
-    """The push would take the list past MAX_LIST_RECORDS."""
+class PushOutcome(Enum):
+    CHANGED = auto()
+    UNCHANGED = auto()
+    LIST_FULL = auto()
+    NEW_LIST_REFUSED = auto()
 
 
 def build_insert(dialect_name: str, table: Table) -> sqlite.Insert | postgresql.Insert:
@@ -68,51 +71,49 @@ def create_list(connection: Connection, token_hash: bytes) -> None:
 
 
 def merge_records(
-    engine: Engine,
+    connection: Connection,
     token_hash: bytes,
     records: Sequence[SyncRecord],
-    authorize_new_list: Callable[[], None],
-) -> bool:
-    """Commit the `records` that win the merge, and return whether there was any.
+    may_create_list: Callable[[], bool],
+) -> PushOutcome:
+    """Write the `records` that win the merge. Only the outcome CHANGED writes anything."""
+    sync_list = connection.execute(LOCK_LIST, {"token_hash": token_hash}).first()
+    if sync_list is None:
+        if not may_create_list():
+            return PushOutcome.NEW_LIST_REFUSED
+        create_list(connection, token_hash)
+        sync_list = connection.execute(LOCK_LIST, {"token_hash": token_hash}).one()
+    list_id, last_sequence, record_count = sync_list
 
-    `authorize_new_list` is called before a list is created, and refuses by raising.
-    """
-    with engine.connect() as connection:
-        reservation = {"list_token_hash": token_hash, "reserved_count": len(records)}
-        sync_list = connection.execute(RESERVE_SEQUENCES, reservation).first()
-        if sync_list is None:
-            authorize_new_list()
-            create_list(connection, token_hash)
-            sync_list = connection.execute(RESERVE_SEQUENCES, reservation).one()
+    record_ids = list({record.id for record in records})
+    existing = connection.execute(
+        SELECT_VERSIONS, {"list_id": list_id, "record_ids": record_ids}
+    ).all()
+    winners = select_winners(existing, records)
+    if not winners:
+        return PushOutcome.UNCHANGED
+    record_count += len(record_ids) - len(existing)
+    if record_count > MAX_LIST_RECORDS:
+        return PushOutcome.LIST_FULL
 
-        record_ids = list({record.id for record in records})
-        existing = connection.execute(
-            SELECT_VERSIONS, {"list_id": sync_list.id, "record_ids": record_ids}
-        ).all()
-        winners = select_winners(existing, records)
-        if not winners:
-            return False
-
-        record_count = sync_list.record_count + len(record_ids) - len(existing)
-        if record_count > MAX_LIST_RECORDS:
-            raise ListFullError
-        if record_count != sync_list.record_count:
-            connection.execute(UPDATE_LIST, {"list_id": sync_list.id, "record_count": record_count})
-
-        first_sequence = sync_list.last_sequence - len(winners) + 1
-        received_at = int(time.time())
-        connection.execute(
-            build_record_upsert(engine.dialect.name),
-            [
-                {
-                    **record.model_dump(),
-                    "list_id": sync_list.id,
-                    "sequence": sequence,
-                    "tombstone_received_at": received_at if record.is_deleted else None,
-                }
-                for sequence, record in enumerate(winners, first_sequence)
-            ],
-        )
-        notify_other_processes(connection, token_hash)
-        connection.commit()
-    return True
+    received_at = int(time.time())
+    rows = [
+        {
+            **record.model_dump(),
+            "list_id": list_id,
+            "sequence": sequence,
+            "tombstone_received_at": received_at if record.is_deleted else None,
+        }
+        for sequence, record in enumerate(winners, last_sequence + 1)
+    ]
+    connection.execute(build_record_upsert(connection.dialect.name), rows)
+    connection.execute(
+        UPDATE_LIST,
+        {
+            "list_id": list_id,
+            "last_sequence": last_sequence + len(winners),
+            "record_count": record_count,
+        },
+    )
+    notify_other_processes(connection, token_hash)
+    return PushOutcome.CHANGED

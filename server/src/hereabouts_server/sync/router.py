@@ -12,7 +12,7 @@ from hereabouts_server.errors import NO_STORE, describe_errors
 from hereabouts_server.sync.auth import TokenHash
 from hereabouts_server.sync.notifier import MAX_STREAMS_PER_LIST, TooManyStreamsError
 from hereabouts_server.sync.pull import read_page
-from hereabouts_server.sync.push import MAX_LIST_RECORDS, ListFullError, merge_records
+from hereabouts_server.sync.push import MAX_LIST_RECORDS, PushOutcome, merge_records
 from hereabouts_server.sync.schemas import PullResponse, PushRequest
 
 PING_INTERVAL_SECONDS = 15
@@ -34,29 +34,30 @@ async def push_records(request: Request, token_hash: TokenHash, body: PushReques
     if not body.records:
         return
     state = request.app.state
-    authorize_new_list = partial(state.new_list_limiter.consume, request)
-    try:
-        has_changed = await state.write_queue.run(
-            merge_records, state.engine, token_hash, body.records, authorize_new_list
-        )
-    except ListFullError:
-        raise HTTPException(409, f"A list holds at most {MAX_LIST_RECORDS} records.") from None
-    if has_changed:
-        state.notifier.publish(token_hash)
+    may_create_list = partial(state.new_list_limiter.count_request, request)
+    outcome = await state.write_queue.run(
+        lambda connection: merge_records(connection, token_hash, body.records, may_create_list)
+    )
+    match outcome:
+        case PushOutcome.CHANGED:
+            state.notifier.publish(token_hash)
+        case PushOutcome.LIST_FULL:
+            raise HTTPException(409, f"A list holds at most {MAX_LIST_RECORDS} records.")
+        case PushOutcome.NEW_LIST_REFUSED:
+            raise state.new_list_limiter.build_error()
 
 
-@router.get("/pull", responses=describe_errors(503))
+@router.get("/pull", response_model=PullResponse, responses=describe_errors(503))
 async def pull_records(
     request: Request,
-    response: Response,
     token_hash: TokenHash,
     since: Annotated[
         str, Query(description="The previous pull's cursor. Omit it to read from the start.")
     ] = "",
-) -> PullResponse:
+) -> Response:
     """Return up to 500 records that changed after the cursor, tombstones included."""
-    response.headers.update(NO_STORE)
-    return await asyncio.to_thread(read_page, request.app.state.engine, token_hash, since)
+    page = await asyncio.to_thread(read_page, request.app.state.engine, token_hash, since)
+    return Response(page, media_type="application/json", headers=NO_STORE)
 
 
 async def subscribe_to_list(
