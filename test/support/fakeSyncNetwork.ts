@@ -67,3 +67,14 @@ export const returnToForeground = async (device: FakeSyncDevice) => {
   device.lifecycle.setInForeground(true);
   await advanceTime();
 };
+
+/** Starts `owner` with milk, and `stranger` with beer on another account. */
+export const startSeparateLists = async () => {
+  const network = createSyncNetwork();
+  const owner = await network.startDevice();
+  const stranger = await network.startDevice(createAccountWithKey());
+  owner.addItems('milk');
+  stranger.addItems('beer');
+  await advanceTime();
+  return { ...network, owner, stranger };
+};

@@ -4,11 +4,27 @@ import {
   type AxiosRequestConfig,
 } from 'axios';
 import { millisecondsInSecond } from 'date-fns/constants';
-import type EventSource from 'react-native-sse';
+import type { EventSourceOptions } from 'react-native-sse';
 import { z } from 'zod';
 import type { components } from '../../types/api';
-import { SyncHttpError, type PullPage, type SyncClient } from './sync.types';
+import {
+  SyncHttpError,
+  type PullPage,
+  type StreamEvent,
+  type SyncClient,
+} from './sync.types';
 import { REQUEST_TIMEOUT_MS } from './syncLimits';
+
+const STREAM_EVENTS: StreamEvent[] = ['ping', 'changed', 'error'];
+
+/** The part of react-native-sse's `EventSource` that the client uses. */
+export type EventSourceConstructor = new (
+  url: string,
+  options: EventSourceOptions,
+) => {
+  addEventListener(event: StreamEvent, listener: () => void): void;
+  close(): void;
+};
 
 const pullPageSchema: z.ZodType<PullPage> = z.object({
   records: z.array(
@@ -43,7 +59,7 @@ const translateError = (error: unknown): Error => {
 
 export const createSyncClient = (
   httpClient: AxiosInstance,
-  EventSourceClass: typeof EventSource,
+  EventSourceClass: EventSourceConstructor,
 ): SyncClient => {
   const sendRequest = async (
     authToken: string,
@@ -85,7 +101,7 @@ export const createSyncClient = (
       ),
 
     openStream: (authToken, listener) => {
-      const source = new EventSourceClass<'ping' | 'changed'>(
+      const source = new EventSourceClass(
         httpClient.getUri({ url: '/sync/stream' }),
         {
           headers: getAuthHeaders(authToken),
@@ -94,13 +110,10 @@ export const createSyncClient = (
           pollingInterval: 0,
         },
       );
-      source.addEventListener('ping', () => listener('ping'));
-      source.addEventListener('changed', () => listener('changed'));
-      source.addEventListener('error', () => listener('error'));
-      return () => {
-        source.removeAllEventListeners();
-        source.close();
-      };
+      for (const event of STREAM_EVENTS) {
+        source.addEventListener(event, () => listener(event));
+      }
+      return () => source.close();
     },
   };
 };

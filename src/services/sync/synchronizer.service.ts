@@ -68,6 +68,9 @@ export const createSynchronizer = (
 
   /** Returns whether the server was contacted. */
   const exchangeRecords = async (session: SyncSession): Promise<boolean> => {
+    if (clock.getTime() < rateLimitEndTime) {
+      throw new SyncHttpError(429, rateLimitEndTime - clock.getTime());
+    }
     const shouldPull = isPullRequested;
     isPullRequested = false;
     if (shouldPull) {
@@ -114,9 +117,6 @@ export const createSynchronizer = (
     }
     if (!keys || signal.aborted || !networkMonitor.isOnline()) {
       return;
-    }
-    if (clock.getTime() < rateLimitEndTime) {
-      throw new SyncHttpError(429, rateLimitEndTime - clock.getTime());
     }
 
     const session = createSyncSession({
