@@ -31,10 +31,10 @@ interface StepContext {
 const editItem = ({ device, item }: StepContext, fields: Partial<Item>) =>
   item &&
   device.runtime.list.editItem(item.id, {
-    quantity: '',
-    note: '',
     ...item,
     ...fields,
+    quantity: item.quantity ?? '',
+    note: fields.note ?? item.note ?? '',
   });
 
 const USER_ACTIONS = {
