@@ -1,16 +1,15 @@
 """The `GET /places` route."""
 
+import asyncio
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Response
-from fastapi.concurrency import run_in_threadpool
+from fastapi import APIRouter, Query, Request, Response
+from sqlalchemy import Engine
 
-from hereabouts_server.database import EngineDep
 from hereabouts_server.errors import NO_STORE, describe_errors
 from hereabouts_server.places.geometry import Position
 from hereabouts_server.places.schemas import PlacesResponse
 from hereabouts_server.places.service import find_nearby_stores
-from hereabouts_server.rate_limits import limit_places_requests
 
 router = APIRouter(tags=["places"])
 
@@ -21,14 +20,15 @@ Longitude = Annotated[
 Radius = Annotated[float, Query(ge=1, le=500, allow_inf_nan=False, description="Radius in metres.")]
 
 
-@router.get(
-    "/places", dependencies=[Depends(limit_places_requests)], responses=describe_errors(429, 503)
-)
-async def find_places(
-    lat: Latitude, lon: Longitude, r: Radius, engine: EngineDep, response: Response
-) -> PlacesResponse:
+@router.get("/places", response_model=PlacesResponse, responses=describe_errors(429, 503))
+async def find_places(request: Request, lat: Latitude, lon: Longitude, r: Radius) -> Response:
     """Return the stores near a position. The position is neither stored nor logged."""
-    response.headers.update(NO_STORE)
-    # A `def` route would take a second thread hop to validate its response.
-    stores = await run_in_threadpool(find_nearby_stores, engine, Position(lat, lon), r)
-    return PlacesResponse(stores=stores)
+    request.app.state.places_limiter.enforce_limit(request)
+    engine: Engine = request.app.state.engine
+    if engine.dialect.name == "sqlite":
+        # In WAL mode a read never waits for a writer, and this one is shorter than a thread hop.
+        stores = find_nearby_stores(engine, Position(lat, lon), r)
+    else:
+        stores = await asyncio.to_thread(find_nearby_stores, engine, Position(lat, lon), r)
+    body = PlacesResponse(stores=stores).model_dump_json(by_alias=True)
+    return Response(body, media_type="application/json", headers=NO_STORE)

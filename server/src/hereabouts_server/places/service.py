@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from functools import cache
+from operator import itemgetter
 from typing import Any, NamedTuple
 
 from sqlalchemy import Engine, Row, Select, bindparam, or_, select
@@ -59,6 +60,9 @@ def _fetch_candidates(
         parameters[f"first_cell_{index}"] = cell_range.first_cell
         parameters[f"last_cell_{index}"] = cell_range.last_cell
     with engine.connect() as connection:
+        if engine.dialect.name == "postgresql":
+            # One statement is one snapshot. BEGIN and ROLLBACK would add two round trips.
+            connection.execution_options(isolation_level="AUTOCOMMIT")
         return connection.execute(_build_candidate_query(len(cell_ranges)), parameters).all()
 
 
@@ -98,7 +102,7 @@ def _match_candidates(
     """Return the rows within `radius_m`. Where regions overlap, the newest import's rows win."""
     newest_import_ids: dict[str, int] = {}
     matches: set[_Match] = set()
-    newest_first = sorted(rows, key=lambda row: row.import_id, reverse=True)
+    newest_first = sorted(rows, key=itemgetter(0), reverse=True)
     for import_id, place_id, rank, category, name, *box_fields in newest_first:
         if newest_import_ids.setdefault(place_id, import_id) != import_id:
             continue
