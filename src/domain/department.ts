@@ -6,8 +6,11 @@ export interface Department {
   categories: Category[];
   /** Default emoji of the entries. Without one, the UI shows the category's icon. */
   emoji?: string;
-  /** True when the entries name stores, which outrank products: "milk at CVS". */
-  isStore?: boolean;
+  /**
+   * What the entries are, when they are not products. A `store` outranks a
+   * product ("milk at CVS"). A `topic` ("dental") is matched but not suggested.
+   */
+  kind?: 'store' | 'topic';
   /**
    * One entry per string: an optional emoji, the term, then its synonyms,
    * separated by commas. Example: `'🍆 eggplant, aubergine, brinjal'`.

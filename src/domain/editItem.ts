@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ListContext } from './addItems';
 import { categorizeItem } from './categorization/categorizeItem';
-import { CATEGORIES, type Category } from './category';
+import { haveSameCategories, type Category } from './category';
 import { indexItemsByName } from './itemQueries';
 import { buildOverride, findOverrideCategories } from './overrides';
 import { formatName } from './parsing/formatName';
@@ -14,32 +14,41 @@ import { normalizeName } from './parsing/normalizeName';
 import { MAX_NOTE_LENGTH, type Item, type ListRecord } from './records';
 import { stampUserChange } from './timestamps';
 
-export interface ItemEdit {
+export interface ItemText {
   name: string;
   quantity: string;
   note: string;
+}
+
+export interface ItemEdit extends ItemText {
   categories: Category[];
 }
 
 export type ItemEditError = 'empty' | 'tooLong' | 'duplicate';
 
-const createTextSchema = (maxLength: number): z.ZodType<string, string> =>
+export const MAX_TEXT_LENGTHS: Record<keyof ItemText, number> = {
+  name: MAX_NAME_LENGTH,
+  quantity: MAX_QUANTITY_LENGTH,
+  note: MAX_NOTE_LENGTH,
+};
+
+const createTextSchema = (field: keyof ItemText): z.ZodType<string, string> =>
   z
     .string()
     .refine(
-      text => countCodePoints(text.trim()) <= maxLength,
+      text => countCodePoints(text.trim()) <= MAX_TEXT_LENGTHS[field],
       'tooLong' satisfies ItemEditError,
     );
 
 /** Returns the validation rules for an edit of `item`. Each message is an `ItemEditError`. */
-export const createItemEditSchema = (
+export const createItemTextSchema = (
   item: Item,
   items: Iterable<Item>,
-): z.ZodType<ItemEdit, ItemEdit> => {
+): z.ZodType<ItemText, ItemText> => {
   const otherOpenItems = indexItemsByName(items, 'open');
   otherOpenItems.delete(item.normName);
   return z.object({
-    name: createTextSchema(MAX_NAME_LENGTH)
+    name: createTextSchema('name')
       .refine(
         name => normalizeName(name) !== '',
         'empty' satisfies ItemEditError,
@@ -48,9 +57,8 @@ export const createItemEditSchema = (
         name => !otherOpenItems.has(normalizeName(name)),
         'duplicate' satisfies ItemEditError,
       ),
-    quantity: createTextSchema(MAX_QUANTITY_LENGTH),
-    note: createTextSchema(MAX_NOTE_LENGTH),
-    categories: z.array(z.enum(CATEGORIES)),
+    quantity: createTextSchema('quantity'),
+    note: createTextSchema('note'),
   });
 };
 
@@ -74,9 +82,6 @@ export const categorizeRenamedItem = (
     ? { categories: item.categories, emoji: item.emoji }
     : { categories, emoji };
 };
-
-const haveSameCategories = (a: Category[], b: Category[]): boolean =>
-  a.length === b.length && a.every(category => b.includes(category));
 
 /** Returns the edited item, followed by an override if the edit calls for one. */
 export const planItemEdit = (

@@ -4,6 +4,8 @@ import type { Category } from './category';
 export interface CategoryRule {
   categories: Category[];
   phrases: string[];
+  /** Words that disable the rule: "email" for the verb "send". */
+  exceptions?: string[];
 }
 
 /** The words and word order of one language. All words are lowercase. */

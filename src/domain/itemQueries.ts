@@ -37,8 +37,9 @@ export const indexItemsByName = (
 };
 
 /** Returns the groups in which `item` is listed. An item without a category is under `other`. */
-export const getListedCategories = (item: Item): Category[] =>
-  item.categories.length > 0 ? item.categories : ['other'];
+export const getListedCategories = (
+  item: Pick<Item, 'categories'>,
+): Category[] => (item.categories.length > 0 ? item.categories : ['other']);
 
 /** An unsorted item appears in no store's filter, and no user or dictionary chose that. */
 export const isUnsorted = (item: Item): boolean =>

@@ -15,8 +15,12 @@ import {
   loadRecordRepository,
   type RecordRepository,
 } from '../services/core/recordRepository.service';
+import {
+  loadWatchHandler,
+  type WatchHandler,
+} from '../services/watch/watchHandler.service';
 import { createAiStore, type AiStore } from './ai.store';
-import { createDraftStore, type DraftStore } from './draft.store';
+import { createListViewStore, type ListViewStore } from './listView.store';
 import {
   getActiveLanguage,
   loadSettingsStore,
@@ -33,9 +37,10 @@ export interface AppRuntime {
   settings: SettingsStore;
   sync: SyncStore;
   ai: AiStore;
-  draft: DraftStore;
+  listView: ListViewStore;
+  watch: WatchHandler;
   getActiveDictionary(): Dictionary;
-  /** Starts sync, sweeps and AI categorization, until the returned function is called. */
+  /** Starts sync, sweeps, AI categorization and the watch handler, until the returned function is called. */
   start(): Unsubscribe;
 }
 
@@ -67,6 +72,21 @@ export const loadAppRuntime = async (
     getActiveDictionary,
   });
 
+  const watch = await loadWatchHandler({
+    services,
+    persistence,
+    records,
+    list,
+    deviceId,
+    getActiveDictionary,
+    settings: {
+      getRadiusM: () => settings.getState().radiusM,
+      getLanguage: () => getActiveLanguage(settings.getState()),
+      subscribe: settings.subscribe,
+    },
+    syncNow: () => sync.getState().syncNow(),
+  });
+
   const sweepRecords = (): void =>
     list.sweepRecords(sync.getState().lastSyncAt !== null);
 
@@ -82,6 +102,7 @@ export const loadAppRuntime = async (
       }),
       sync.getState().start(),
       ai.getState().start(),
+      watch.start(),
     ];
     return () => {
       clearInterval(sweepTimer);
@@ -97,7 +118,8 @@ export const loadAppRuntime = async (
     settings,
     sync,
     ai,
-    draft: createDraftStore(),
+    listView: createListViewStore(),
+    watch,
     getActiveDictionary,
     start,
   };

@@ -41,6 +41,8 @@ export interface SystemFeatures {
   getDeviceLanguage(): Language;
   shareText(text: string): Promise<void>;
   setKeepAwake(isEnabled: boolean): void;
+  /** Reports the URL that launched the app, if any, and each URL opened later. */
+  subscribeToLinks(listener: (url: string) => void): Unsubscribe;
 }
 
 /** Everything outside the app's own code. Each entry point passes its own set. */

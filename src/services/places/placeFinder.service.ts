@@ -3,7 +3,7 @@ import type { operations } from '../../types/api';
 import type { PlaceFinder } from './places.types';
 
 type PlacesResponse =
-  operations['findNearbyStores']['responses'][200]['content']['application/json'];
+  operations['findPlaces']['responses'][200]['content']['application/json'];
 
 export const createPlaceFinder = (httpClient: AxiosInstance): PlaceFinder => ({
   findNearbyStores: async (lat, lon, radiusM, signal) => {

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useColors } from '../../hooks/useColors';
+import { useRuntime } from '../../hooks/useRuntime';
+import { SYNC_ICONS } from '../../theme/syncIcons';
+import { AppText } from '../shared/AppText';
+
+interface ListSummaryProps {
+  openCount: number;
+}
+
+export const ListSummary = ({ openCount }: ListSummaryProps): ReactElement => {
+  const { sync } = useRuntime();
+  const colors = useColors();
+  const { t } = useTranslation();
+  const status = useStore(sync, state => state.status);
+  // A change that is being sent is not yet waiting, and neither is one on a local-only device.
+  const waitingCount = useStore(sync, state =>
+    state.problem === null || state.problem === 'signedOut'
+      ? 0
+      : state.pendingChanges,
+  );
+  const Icon = SYNC_ICONS[status];
+
+  const countText =
+    openCount > 0
+      ? t('list.openCount', { count: openCount })
+      : t('list.nothingToGet');
+  const syncText =
+    waitingCount > 0
+      ? t('sync.pending', { count: waitingCount })
+      : t(`sync.short.${status}`);
+  return (
+    <View style={styles.summary}>
+      <Icon size={16} color={colors.onHeader} />
+      <AppText variant="label" color={colors.onHeader}>
+        {`${countText} · ${syncText}`}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

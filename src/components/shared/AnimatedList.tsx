@@ -1,0 +1,114 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  LinearTransition,
+  useReducedMotion,
+} from 'react-native-reanimated';
+
+const TRANSITION_MS = 220;
+const SETTLE_MS = TRANSITION_MS + 80;
+const CELL_ANIMATIONS = {
+  entering: FadeIn.duration(TRANSITION_MS),
+  exiting: FadeOut.duration(TRANSITION_MS / 2),
+  layout: LinearTransition.duration(TRANSITION_MS),
+};
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };
+
+const IsAnimatingContext = createContext(false);
+
+const AnimatedCell = (props: ViewProps): ReactElement => (
+  <Animated.View {...props} {...(use(IsAnimatingContext) && CELL_ANIMATIONS)} />
+);
+
+const getRowKey = (row: { key: string }): string => row.key;
+
+interface AnimatedListProps<Row> extends Omit<
+  FlashListProps<Row>,
+  'data' | 'keyExtractor'
+> {
+  rows: Row[];
+  /** The list scrolls to this row if it is out of view. */
+  revealedRowKey?: string;
+}
+
+/**
+ * A virtualized list whose rows fade and slide when `rows` changes. Cells animate
+ * only during that change: a cell that is recycled while scrolling must not move visibly.
+ */
+export const AnimatedList = <Row extends { key: string }>({
+  rows,
+  revealedRowKey,
+  ...listProps
+}: AnimatedListProps<Row>): ReactElement => {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const [shownRows, setShownRows] = useState(rows);
+  const [isAnimating, setIsAnimating] = useState(false);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (rows === shownRows) {
+      const timer = setTimeout(() => setIsAnimating(false), SETTLE_MS);
+      return () => clearTimeout(timer);
+    }
+    // Cells must have their animations one render before the rows change.
+    if (isAnimating) {
+      listRef.current?.prepareForLayoutAnimationRender();
+      setShownRows(rows);
+    }
+    setIsAnimating(true);
+  }, [rows, shownRows, isAnimating]);
+
+  const revealedIndex = revealedRowKey
+    ? shownRows.findIndex(row => row.key === revealedRowKey)
+    : -1;
+  useEffect(() => {
+    const list = listRef.current;
+    if (!list || revealedIndex < 0 || isAnimating) {
+      return;
+    }
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    // The last two visible rows can be behind a toast.
+    if (revealedIndex <= startIndex || revealedIndex >= endIndex - 1) {
+      list.scrollToIndex({
+        index: revealedIndex,
+        viewPosition: 0.3,
+        animated: !isMotionReduced,
+      });
+    }
+  }, [revealedIndex, isAnimating, isMotionReduced]);
+
+  return (
+    <IsAnimatingContext value={isAnimating}>
+      <FlashList
+        ref={listRef}
+        data={shownRows}
+        keyExtractor={getRowKey}
+        CellRendererComponent={AnimatedCell}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+    </IsAnimatingContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The last row can scroll clear of a toast and the home indicator.
+  content: { paddingBottom: 96 },
+});

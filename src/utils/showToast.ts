@@ -1,0 +1,14 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const TOAST_DURATION_MS = 5000;
+
+export interface ToastContent {
+  message: string;
+  onUndo?: () => void;
+}
+
+export const showToast = (content: ToastContent): void => {
+  Toast.show({ props: content, visibilityTime: TOAST_DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(content.message);
+};
