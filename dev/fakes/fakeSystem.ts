@@ -18,9 +18,11 @@ export interface FakeSystem extends SystemFeatures {
   deviceLanguage: Language;
   sharedTexts: string[];
   isKeptAwake: boolean;
+  openLink(url: string): void;
 }
 
 export const createFakeSystem = (): FakeSystem => {
+  const linkListeners = new Set<(url: string) => void>();
   const system: FakeSystem = {
     deviceLanguage: 'en',
     sharedTexts: [],
@@ -32,6 +34,11 @@ export const createFakeSystem = (): FakeSystem => {
     setKeepAwake: isEnabled => {
       system.isKeptAwake = isEnabled;
     },
+    subscribeToLinks: listener => {
+      linkListeners.add(listener);
+      return () => linkListeners.delete(listener);
+    },
+    openLink: url => linkListeners.forEach(listener => listener(url)),
   };
   return system;
 };
