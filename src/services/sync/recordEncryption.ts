@@ -17,6 +17,8 @@ import type { SyncKeys } from './syncKeys';
 const FORMAT_VERSION = 1;
 const NONCE_OFFSET = 1;
 const CIPHERTEXT_OFFSET = NONCE_OFFSET + xchacha20poly1305.nonceLength;
+const PADDING_BLOCK_BYTES = 256;
+const PADDING_BYTE = ' '.charCodeAt(0);
 
 /** Returns the id of `record` on the server. All devices derive the same id for an override. */
 export const getRecordId = (record: ListRecord, keys: SyncKeys): string =>
@@ -36,6 +38,15 @@ const encodeAssociatedData = ({
     JSON.stringify([FORMAT_VERSION, id, updatedAt, deviceId, isDeleted]),
   );
 
+/** Pads the JSON with spaces, so that a payload's length does not give away the name. */
+const encodePlaintext = (record: ListRecord): Uint8Array => {
+  const json = utf8ToBytes(JSON.stringify(record));
+  const blockCount = Math.ceil(json.length / PADDING_BLOCK_BYTES);
+  const plaintext = new Uint8Array(blockCount * PADDING_BLOCK_BYTES);
+  plaintext.fill(PADDING_BYTE).set(json);
+  return plaintext;
+};
+
 export const encryptRecord = (
   record: ListRecord,
   keys: SyncKeys,
@@ -49,7 +60,7 @@ export const encryptRecord = (
     keys.encryptionKey,
     nonce,
     encodeAssociatedData(metadata),
-  ).encrypt(utf8ToBytes(JSON.stringify(record)));
+  ).encrypt(encodePlaintext(record));
   const payload = concatBytes(Uint8Array.of(FORMAT_VERSION), nonce, ciphertext);
   return { ...metadata, payload: base64.encode(payload) };
 };

@@ -54,6 +54,18 @@ test.each([
   expect(decryptRecord(encryptRecord(record, keys), keys)).toEqual(record);
 });
 
+test('ordinary items have payloads of one length', () => {
+  const items = [
+    buildItem({ name: 'Tea' }),
+    buildItem({ name: 'Pregnancy test', categories: ['pharmacy', 'grocery'] }),
+    buildItem({ status: 'purchased', purchasedAt: '2027-03-01T10:00:00.000Z' }),
+  ];
+
+  const lengths = items.map(item => encryptRecord(item, keys).payload.length);
+
+  expect(new Set(lengths).size).toBe(1);
+});
+
 test('each encryption uses a new nonce', () => {
   const item = buildItem();
 
