@@ -4,11 +4,18 @@ export const ERRANDS: Department[] = [
   {
     categories: ['bank'],
     emoji: '🏦',
+    kind: 'store',
     entries: [
       'Bank, Bankfiliale, Banktermin',
       'Sparkasse',
       'Volksbank, Raiffeisenbank',
       'Commerzbank',
+    ],
+  },
+  {
+    categories: ['bank'],
+    emoji: '🏦',
+    entries: [
       '🏧 Geldautomat, Bankomat, Bancomat',
       'Geld einzahlen, Einzahlung',
       'Geld holen, Abhebung, Auszahlung',
@@ -38,10 +45,13 @@ export const ERRANDS: Department[] = [
   {
     categories: ['post_office'],
     emoji: '📮',
+    kind: 'store',
+    entries: ['Post, Postamt, Postfiliale', 'DHL', 'Packstation, Paketshop'],
+  },
+  {
+    categories: ['post_office'],
+    emoji: '📮',
     entries: [
-      'Post, Postamt, Postfiliale',
-      'DHL',
-      'Packstation, Paketshop',
       'Paket abholen, Paket abgeben, Paket verschicken, Paket aufgeben',
       'Brief einwerfen, Brief abschicken',
       'Einschreiben',
@@ -79,6 +89,7 @@ export const ERRANDS: Department[] = [
   {
     categories: ['grocery'],
     emoji: '🛒',
+    kind: 'store',
     entries: [
       'Supermarkt, Wochenmarkt, Discounter, Wocheneinkauf',
       'Bäcker, Bäckerei',
@@ -97,6 +108,7 @@ export const ERRANDS: Department[] = [
   },
   {
     categories: ['pharmacy'],
+    kind: 'store',
     entries: [
       'Apotheke',
       'Drogerie, Drogeriemarkt',
@@ -108,6 +120,7 @@ export const ERRANDS: Department[] = [
   },
   {
     categories: ['hardware'],
+    kind: 'store',
     entries: [
       'Baumarkt',
       'Gartencenter, Gärtnerei',

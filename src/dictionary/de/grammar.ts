@@ -1,4 +1,5 @@
 import { type Grammar, parseList } from '../../domain/grammar';
+import { COMMON_WORDS } from './commonWords';
 
 export const GRAMMAR: Grammar = {
   conjunctions: ['und'],
@@ -29,7 +30,7 @@ export const GRAMMAR: Grammar = {
   hasFinalVerbs: true,
   stemRules: [
     [/([aou])e/g, '$1'],
-    [/(...)(?:e[mnr]?|(?<=[lr])n)$/, '$1'],
+    [/(?<=...)(?:e[mnr]?|(?<=[lr])n){1,2}$/, ''],
   ],
   stopWords: parseList(`
     der, die, das, den, dem, des, ein, eine, einen, einem, einer, mein, meine,
@@ -40,37 +41,53 @@ export const GRAMMAR: Grammar = {
     an, am, auf, gegen, nach`),
   shoppingVerbs: parseList(`
     kaufen, kauf, kaufe, einkaufen, nachkaufen, holen, hol, hole, abholen,
-    besorgen, mitbringen, bringen, bestellen, brauche, brauchen, gehen, fahren,
-    nicht vergessen, vergessen, ersetzen`),
+    besorgen, mitbringen, bringen, bestellen, brauche, brauchen, gehen,
+    fahren, nicht vergessen, vergessen, ersetzen, einlösen, abgeben,
+    wegbringen, zurückbringen, machen, lassen`),
   choreVerbs: parseList(`
     anrufen, putzen, waschen, gießen, aufräumen, lernen, bügeln, saugen, mähen,
     lesen, schreiben`),
   errandVerbs: [
     {
       categories: ['bank'],
-      phrases: parseList('einzahlen, abheben, überweisen'),
+      phrases: parseList(`
+        einzahlen, abheben, überweisen, bezahlen`),
     },
     {
       categories: ['post_office'],
       phrases: parseList(`
-        schicken, abschicken, verschicken, wegschicken, zurückschicken, senden,
-        absenden, versenden, zurücksenden, frankieren, einwerfen, aufgeben`),
+        schicken, abschicken, verschicken, wegschicken, zurückschicken,
+        senden, absenden, versenden, zurücksenden, frankieren, einwerfen,
+        aufgeben`),
+      exceptions: parseList(`
+        mail, email, nachricht, sms, geld`),
     },
   ],
   decidingModifiers: [
     {
       categories: ['other'],
-      phrases: parseList('spielzeug, puppe, puppen, lego, kostüm, plüsch'),
+      phrases: parseList(`
+        spielzeug, puppe, puppen, lego, kostüm, plüsch`),
+      exceptions: parseList(`
+        hunde, katzen`),
+    },
+    {
+      categories: ['pharmacy'],
+      phrases: parseList(`
+        medizinisch, medizinische, medizinischer, medizinisches,
+        orthopädische, orthopädischer, orthopädisches`),
     },
   ],
   genericNouns: parseList(`
-    kit, set, satz, zubehör, zubehörteile, bedarf, teile, ersatzteile, produkte,
-    artikel, sachen, zeug, waren, ausrüstung, ausstattung, material,
+    kit, set, satz, zubehör, zubehörteile, bedarf, teile, ersatzteile,
+    produkte, artikel, sachen, zeug, waren, ausrüstung, ausstattung, material,
     materialien, komponenten, pack, packung, packungen, sortiment, ersatz,
     system, systeme, stück, zutaten, mittel, mischung, mischungen, dose,
-    flasche, glas, beutel, tüte, rolle`),
+    flasche, glas, beutel, tüte, rolle, werkzeug, gerät, utensilien, pulver,
+    paste, platte, stange, scheiben, würfel, hilfe, hilfsmittel, elemente,
+    vorrichtung, schutz`),
   descriptors: parseList(`
     schwarz, weiß, grau, rot, blau, grün, gelb, groß, klein, mini, natur, holz,
     metall, stahl, plastik, kunststoff, baumwolle, herren, damen, kinder`),
-  commonWords: [],
+  commonWords: COMMON_WORDS,
 };

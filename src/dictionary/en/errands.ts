@@ -6,6 +6,7 @@ export const ERRANDS: Department[] = [
   {
     categories: ['grocery'],
     emoji: '🛒',
+    kind: 'store',
     entries: [
       'grocery store, supermarket, grocer, food shopping, grocery shopping, food shop, market, farmers market, greengrocer, butcher, bakery, fishmonger, liquor store, off licence, convenience store, corner shop',
       "Kroger, Safeway, Albertsons, Publix, Wegmans, Whole Foods, Trader Joe's, Aldi, Lidl, H-E-B, Meijer, Food Lion, Stop and Shop, ShopRite, Hy-Vee, WinCo, Ralphs, Vons, Fred Meyer, Harris Teeter, Giant Eagle, Winn-Dixie, Hannaford, H Mart, QFC",
@@ -16,12 +17,14 @@ export const ERRANDS: Department[] = [
   {
     categories: ['grocery', 'pharmacy'],
     emoji: '🛒',
+    kind: 'store',
     entries: ['Walmart, Target'],
   },
   // Pharmacies
   {
     categories: ['pharmacy'],
     emoji: '💊',
+    kind: 'store',
     entries: [
       'pharmacy, drugstore, chemist',
       'CVS, Walgreens, Rite Aid, Duane Reade, Superdrug, Boots the Chemist, Boots pharmacy, Shoppers Drug Mart, Chemist Warehouse',
@@ -31,6 +34,7 @@ export const ERRANDS: Department[] = [
   {
     categories: ['hardware'],
     emoji: '🛠️',
+    kind: 'store',
     entries: [
       'hardware store, hardware, DIY store, DIY, home improvement, home center, ironmonger, lumber yard, garden center, garden centre, builders merchant, paint store',
       "Home Depot, Lowe's, Menards, Ace Hardware, True Value, Harbor Freight, Tractor Supply, B&Q, Wickes, Screwfix, Toolstation, Homebase, Bunnings, Canadian Tire, Rona",
@@ -40,9 +44,17 @@ export const ERRANDS: Department[] = [
   {
     categories: ['bank'],
     emoji: '🏦',
+    kind: 'store',
     entries: [
       'bank, banking, banker, teller, credit union, building society',
       'Chase, Wells Fargo, Bank of America, Citibank, Capital One, PNC, Truist, Barclays, HSBC, Lloyds, NatWest, Santander, Halifax, RBC, Scotiabank',
+      'TD Bank, US Bank, Regions Bank, Fifth Third, KeyBank, Citi, BofA, USAA, Navy Federal, Schwab, TSB, RBS, BMO, CIBC, ANZ, Westpac',
+    ],
+  },
+  {
+    categories: ['bank'],
+    emoji: '🏦',
+    entries: [
       'deposit, deposit cash, deposit money, deposit slips, direct deposit, pay in',
       '💵 withdraw, withdrawal, withdraw cash, cash advance, cash out',
       '💵 money, dollars, banknotes, small bills, dollar bills, petty cash, twenties',
@@ -58,7 +70,6 @@ export const ERRANDS: Department[] = [
       'safe deposit box, safety deposit box',
       'notary, notarize, notarized, signature guarantee',
       'bank deposit, night deposit, check deposit, refund check, rebate check, insurance check, tax refund, endorse check, money market, retirement account, 401k, HSA, college fund, trust account, bank balance, bank branch, bank manager, bank appointment, bank form, bank letter, bank fees, bank details, online banking, ATM fee, account number, sort code, IBAN, SWIFT code, beneficiary, signature card, escrow, pre-approval, home equity, interest rate, credit limit, balance transfer, credit card bill, credit card payment, card payment, car payment, rent money, lunch money, spending money, birthday money, tip money, laundry money, laundry quarters, exact change, small change, get change, make change, cash float, coin jar, nickels, fivers, tenners, 20 dollar bills, paying-in book, check register, giro, Zelle, payee, loan application, loan papers, mortgage application, mortgage papers, financial advisor',
-      'TD Bank, US Bank, Regions Bank, Fifth Third, KeyBank, Citi, BofA, USAA, Navy Federal, Schwab, TSB, RBS, BMO, CIBC, ANZ, Westpac',
     ],
   },
   {
@@ -72,10 +83,17 @@ export const ERRANDS: Department[] = [
   {
     categories: ['post_office'],
     emoji: '📮',
+    kind: 'store',
     entries: [
       'post office, USPS, Royal Mail, Canada Post, Australia Post, Parcelforce, postal',
       'UPS, UPS Store, FedEx, DHL, Evri, DPD, courier',
       'mail, mailing, airmail, snail mail',
+    ],
+  },
+  {
+    categories: ['post_office'],
+    emoji: '📮',
+    entries: [
       '✉️ letters, mail letter, post letter, send letter, postcards',
       '📦 package, care package, ship package, send package, post parcel, shipment, shipping',
       '✉️ postage, postage stamps, forever stamps, book of stamps, first class stamps, second class stamps',
@@ -106,6 +124,73 @@ export const ERRANDS: Department[] = [
       'packing tape, parcel tape, shipping tape, packaging tape',
       'bubble wrap, packing peanuts, packing paper, kraft paper',
       'cardboard boxes',
+    ],
+  },
+  // Accounts, loans and payments
+  {
+    categories: ['bank'],
+    emoji: '🏦',
+    entries: [
+      'savings goal',
+      'emergency fund',
+      'pension fund',
+      'mutual fund',
+      'index fund',
+      'brokerage account',
+      'money transfer, send money',
+      'bill pay',
+      'autopay',
+      'car loan, auto loan',
+      'student loan',
+      'personal loan',
+      'credit report',
+      'credit score',
+      'overdraft fee',
+      'bank loan',
+      'bank check',
+      'check stubs',
+      'counter checks',
+      'new PIN',
+      'replacement debit card',
+      'lost card',
+      'fraud claim',
+      'dispute charge',
+      'life insurance',
+      'car insurance',
+      'home insurance',
+      'rent payment, pay rent',
+      'rent check',
+      'allowance',
+      'travel notice',
+      'medallion stamp',
+      'power of attorney',
+      'cash envelope',
+      'coin counter, Coinstar',
+      'ones and fives',
+      'large bills',
+      'Visa card, Mastercard',
+      'Amex, American Express',
+    ],
+  },
+  // Things to send
+  {
+    categories: ['post_office'],
+    emoji: '📮',
+    entries: [
+      'invitations',
+      'thank you notes',
+      'save the dates',
+      'holiday cards',
+      'tax return',
+      'rebate form',
+      'paperwork to mail',
+      'shipping envelope',
+      'manila envelopes',
+      'return address',
+      'stamps for cards',
+      'international stamps',
+      'postage meter',
+      'shipping scale',
     ],
   },
 ];

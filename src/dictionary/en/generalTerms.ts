@@ -37,7 +37,6 @@ export const GENERAL_TERMS: Department[] = [
       'pods',
       'cups',
       'slices, cubes, flakes, bites, chunks, halves, puffs',
-      'canned, tinned, dried, smoked, roasted, pickled, sliced, shredded, boneless, unsweetened, unsalted',
     ],
   },
   {

@@ -1,4 +1,5 @@
 import { type Grammar, parseList } from '../../domain/grammar';
+import { COMMON_WORDS } from './commonWords';
 
 export const GRAMMAR: Grammar = {
   conjunctions: ['and'],
@@ -37,7 +38,10 @@ export const GRAMMAR: Grammar = {
   hasClosedCompounds: false,
   capitalizesNouns: false,
   hasFinalVerbs: false,
-  stemRules: [[/(?:ie|y|e)$/, '']],
+  stemRules: [
+    [/ie$/, 'y'],
+    [/(ch|sh|ss|x|o)e$/, '$1'],
+  ],
   stopWords: parseList(`
     a, an, the, some, more, my, our, his, her, their, your, new, another, any,
     extra, other, this, that, these, those, few, up, out, off, i, we, me, it,
@@ -49,43 +53,75 @@ export const GRAMMAR: Grammar = {
     buy, get, grab, pick up, pick, purchase, order, reorder, need, want, find,
     fetch, bring, take, shop for, look for, look at, check for, check on,
     stock up, restock, replace, remember, don't forget, go, stop by, stop at,
-    run to, visit, drop off, out of, low on, must, price`),
+    run to, visit, drop off, out of, low on, must, price, return, exchange,
+    apply for, ask about, sign up for, look into, research, try, renew,
+    get rid of`),
   choreVerbs: parseList(`
-    call, email, text, walk the, feed the, wash the, clean the, clean out,
-    clean up, tidy, mow, vacuum the, water the, study, schedule, organize, watch,
-    read, write, practice, finish, cancel, empty, fold, unload, take out`),
+    call, email, text, clean, clean out, clean up, tidy, mow, study, schedule,
+    organize, read, write, practice, cancel, empty, fold, unload, plan,
+    walk the, feed the, wash the, vacuum the, water the, water my, book a,
+    charge, update, print, sell, donate, meet, learn, listen, sweep,
+    declutter, unpack, put away`),
   errandVerbs: [
     {
       categories: ['bank'],
       phrases: parseList(`
-        deposit, withdraw, cash, cash in, pay in, notarize, refinance`),
+        deposit, withdraw, cash, cash in, pay, notarize, refinance, transfer,
+        endorse`),
+      exceptions: parseList(`
+        prescription, rx, attention, pump, tape, paper, switch, bench, files,
+        photos, register, box`),
     },
     {
       categories: ['post_office'],
-      phrases: parseList('mail, post, ship, send, send back, send off'),
+      phrases: parseList(`
+        mail, post, ship`),
+      exceptions: parseList(`
+        facebook, instagram, online, blog, ad, workout, cap, anchor, base,
+        light, lamp, cereal`),
     },
-    { categories: ['pharmacy'], phrases: ['refill'] },
+    {
+      categories: ['post_office'],
+      phrases: parseList(`
+        send`),
+      exceptions: parseList(`
+        email, text, message, money, resume, report, link, photos, pictures,
+        invite, flowers`),
+    },
+    {
+      categories: ['pharmacy'],
+      phrases: parseList(`
+        refill`),
+      exceptions: parseList(`
+        propane, gas, tank, water, soap, ink, feeder, cartridge, bottle, pad`),
+    },
   ],
   decidingModifiers: [
     {
       categories: ['other'],
-      phrases: parseList(
-        'toy, doll, dollhouse, pretend, lego, playset, costume',
-      ),
+      phrases: parseList(`
+        toy, doll, dollhouse, pretend, lego, playset, costume, plush, barbie,
+        squishmallow, iphone, ipad, airpods, macbook, laptop, xbox,
+        playstation, nintendo`),
+      exceptions: parseList(`
+        dog, cat, pet, batteries, battery, carpet`),
     },
   ],
   genericNouns: parseList(`
     kit, set, accessories, supplies, parts, products, items, stuff, things,
-    equipment, components, essentials, goods, pack, packet, bundle, assortment,
-    variety, collection, combo, refill, replacement, system, unit, piece, count,
-    ct, pk, pcs, oz, fl, ounce, lb, pound, gallon, ml, mg, mm, inch, ft, size,
-    style, type, brand, flavor, flavour, scent, formula, substitute,
-    alternative, ingredients, aid, care, gear, attachment, box, bag, bottle,
-    can, jar, tub, tube, roll, case, container, spf, x`),
+    equipment, components, essentials, goods, pack, packet, bundle,
+    assortment, variety, collection, combo, refill, replacement, system, unit,
+    piece, count, ct, pk, pcs, oz, fl, ounce, lb, pound, gallon, ml, mg, mm,
+    inch, ft, size, style, type, brand, flavor, flavour, scent, formula,
+    substitute, alternative, ingredients, aid, care, gear, attachment, box,
+    bag, bottle, can, jar, tub, tube, roll, case, container, spf, x, tool,
+    device, appliance, shopping, run, trip, list, number, version, edition,
+    series, generation, model, materials, consumables, control, qty, value,
+    bulk`),
   descriptors: parseList(`
     black, white, grey, gray, red, blue, green, yellow, pink, purple, brown,
     clear, silver, gold, small, medium, large, big, mini, xl, long, short, light,
     dark, original, regular, classic, natural, plain, free, men, women, kids,
     adult, steel, metal, plastic, wood, wooden, glass, cotton, rubber`),
-  commonWords: [],
+  commonWords: COMMON_WORDS,
 };

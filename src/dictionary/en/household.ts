@@ -123,4 +123,34 @@ export const HOUSEHOLD: Department[] = [
       'Duracell, Energizer, Rayovac',
     ],
   },
+  // Kitchen utensils
+  {
+    categories: ['grocery'],
+    entries: [
+      'cake pan',
+      'loaf pan',
+      'pie dish',
+      'muffin pan',
+      'potato peeler',
+      'basting brush',
+      'meat thermometer',
+      'oven thermometer',
+      'tea strainer',
+      'tea infuser',
+      'wooden spoon',
+      'egg timer',
+      'kitchen timer',
+      'ice lolly molds',
+      'dish towels',
+      'dish drainer',
+      'sink strainer',
+      'jar opener',
+      'bottle stopper',
+    ],
+  },
+  // Bins
+  {
+    categories: ['grocery', 'hardware'],
+    entries: ['rubbish bin, pedal bin'],
+  },
 ];

@@ -32,6 +32,7 @@ import { PRODUCE } from './produce';
 import { SNACKS } from './snacks';
 import { SUPPLEMENTS } from './supplements';
 import { TOILETRIES } from './toiletries';
+import { TOPICS } from './topics';
 
 /** English departments. Suggestions rank by this order, so `EVERYDAY` is first. */
 export const DEPARTMENTS: Department[] = [
@@ -68,4 +69,5 @@ export const DEPARTMENTS: Department[] = [
   ...FURNITURE,
   ...ELECTRONICS,
   ...LEISURE,
+  ...TOPICS,
 ];

@@ -148,4 +148,23 @@ export const PANTRY: Department[] = [
       'Kirkland, Great Value, Good and Gather, Simple Truth, Market Pantry, Private Selection, Signature Select',
     ],
   },
+  // Starches, cultures and decorations
+  {
+    categories: ['grocery'],
+    entries: [
+      'popping boba',
+      'pearl barley',
+      'pearl couscous',
+      'sugar pearls',
+      'yogurt culture, yogurt starter',
+      'cheese culture',
+      'kefir grains',
+      'scoby',
+      'malt extract',
+      'royal icing',
+      'food hamper',
+      'gift basket',
+      'ice cream novelties',
+    ],
+  },
 ];

@@ -4,8 +4,20 @@ export const ERRANDS: Department[] = [
   {
     categories: ['bank'],
     emoji: '🏦',
+    kind: 'store',
     entries: [
       'banco, sucursal bancaria, caja de ahorros',
+      'BBVA',
+      'Santander',
+      'CaixaBank',
+      'Banamex',
+      'Bancolombia',
+    ],
+  },
+  {
+    categories: ['bank'],
+    emoji: '🏦',
+    entries: [
       '🏧 cajero, cajero automático',
       'ingresar dinero, depositar dinero, ingreso, depósito bancario',
       'ingresar cheque, cobrar cheque, depositar cheque',
@@ -30,18 +42,18 @@ export const ERRANDS: Department[] = [
       'pesos',
       'caja de seguridad',
       'pagar recibo, pagar factura',
-      'BBVA',
-      'Santander',
-      'CaixaBank',
-      'Banamex',
-      'Bancolombia',
     ],
   },
   {
     categories: ['post_office'],
     emoji: '📮',
+    kind: 'store',
+    entries: ['correos, oficina de correos, oficina postal'],
+  },
+  {
+    categories: ['post_office'],
+    emoji: '📮',
     entries: [
-      'correos, oficina de correos, oficina postal',
       'enviar paquete, mandar paquete, recoger paquete, devolver paquete',
       'enviar carta, mandar carta, echar carta',
       'carta certificada, certificado, correo certificado',
@@ -79,6 +91,7 @@ export const ERRANDS: Department[] = [
   {
     categories: ['grocery'],
     emoji: '🛒',
+    kind: 'store',
     entries: [
       'supermercado, súper, mercado, hacer la compra, mandado',
       'frutería, verdulería',
@@ -97,10 +110,12 @@ export const ERRANDS: Department[] = [
   },
   {
     categories: ['pharmacy'],
+    kind: 'store',
     entries: ['farmacia, parafarmacia, botica', 'droguería, perfumería'],
   },
   {
     categories: ['hardware'],
+    kind: 'store',
     entries: [
       'ferretería, tlapalería',
       'bricolaje',

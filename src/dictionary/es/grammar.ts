@@ -1,4 +1,5 @@
 import { type Grammar, parseList } from '../../domain/grammar';
+import { COMMON_WORDS } from './commonWords';
 
 export const GRAMMAR: Grammar = {
   conjunctions: ['y'],
@@ -40,24 +41,37 @@ export const GRAMMAR: Grammar = {
   shoppingVerbs: parseList(`
     comprar, compra, traer, trae, coger, recoger, buscar, pedir, conseguir,
     llevar, reponer, necesito, necesitamos, falta, faltan, hay que, ir, pasar,
-    no olvidar, acordarse, encargar, cambiar`),
+    no olvidar, acordarse, encargar, cambiar, hacer, devolver, renovar`),
   choreVerbs: parseList(`
     llamar, limpiar, lavar, regar, pasear, estudiar, ordenar, planchar, barrer,
     leer, escribir`),
   errandVerbs: [
     {
       categories: ['bank'],
-      phrases: parseList('ingresar, depositar, transferir, cobrar, domiciliar'),
+      phrases: parseList(`
+        ingresar, depositar, transferir, cobrar, domiciliar, pagar`),
     },
     {
       categories: ['post_office'],
-      phrases: parseList('enviar, mandar, franquear, certificar'),
+      phrases: parseList(`
+        enviar, mandar, franquear, certificar`),
+      exceptions: parseList(`
+        email, mensaje, whatsapp, dinero`),
     },
   ],
   decidingModifiers: [
     {
       categories: ['other'],
-      phrases: parseList('juguete, muñeco, lego, disfraz, disfraces, peluche'),
+      phrases: parseList(`
+        juguete, muñeco, lego, disfraz, disfraces, peluche`),
+      exceptions: parseList(`
+        perro, gato`),
+    },
+    {
+      categories: ['pharmacy'],
+      phrases: parseList(`
+        dental, dentales, facial, faciales, capilar, capilares, ortopédico,
+        ortopédica, médico, médica, corporal, corporales`),
     },
   ],
   genericNouns: parseList(`
@@ -65,10 +79,13 @@ export const GRAMMAR: Grammar = {
     artículos, cosas, equipo, equipamiento, material, materiales, componentes,
     pack, paquete, lote, surtido, recambio, repuesto, sistema, unidad, tipo,
     sustituto, sucedáneo, ingredientes, caja, bolsa, botella, bote, lata,
-    frasco, tarro, rollo, kilo, litro, docena, trozo, cuidado`),
+    frasco, tarro, rollo, kilo, litro, docena, trozo, cuidado, herramientas,
+    utensilios, aparato, dispositivo, polvo, extracto, lámina, placa, barra,
+    puntas, bolas, mezcla, preparado, consumibles, elementos, complementos,
+    conjunto, control`),
   descriptors: parseList(`
     negro, negra, blanco, blanca, gris, rojo, roja, azul, verde, amarillo,
     grande, pequeño, pequeña, mediano, mini, natural, madera, metal, acero,
     plástico, cristal, vidrio, algodón, hombre, mujer, niño, niña`),
-  commonWords: [],
+  commonWords: COMMON_WORDS,
 };

@@ -21,6 +21,7 @@ import { PRODUCE } from './produce';
 import { SNACKS_DRINKS } from './snacksDrinks';
 import { SUPPLEMENTS } from './supplements';
 import { TOOLS } from './tools';
+import { TOPICS } from './topics';
 
 /** Suggestions rank by entry order, so `EVERYDAY` comes first. */
 export const DEPARTMENTS: Department[] = [
@@ -46,4 +47,5 @@ export const DEPARTMENTS: Department[] = [
   ...CLOTHING,
   ...HOME,
   ...LEISURE,
+  ...TOPICS,
 ];

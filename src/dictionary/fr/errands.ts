@@ -4,8 +4,21 @@ export const ERRANDS: Department[] = [
   {
     categories: ['bank'],
     emoji: '🏦',
+    kind: 'store',
     entries: [
       'banque, agence bancaire, caisse populaire',
+      'Crédit Agricole',
+      'Crédit Mutuel',
+      'BNP',
+      'Société Générale',
+      "Caisse d'Épargne",
+      'Desjardins',
+    ],
+  },
+  {
+    categories: ['bank'],
+    emoji: '🏦',
+    entries: [
       '🏧 distributeur, distributeur de billets, guichet automatique, DAB',
       'retrait, retirer du liquide, retirer des espèces',
       "dépôt, déposer de l'argent",
@@ -27,21 +40,18 @@ export const ERRANDS: Department[] = [
       'euros',
       'dollars',
       'payer une facture',
-      'Crédit Agricole',
-      'Crédit Mutuel',
-      'BNP',
-      'Société Générale',
-      "Caisse d'Épargne",
-      'Desjardins',
     ],
   },
   {
     categories: ['post_office'],
     emoji: '📮',
+    kind: 'store',
+    entries: ['poste, La Poste, bureau de poste', 'bpost', 'Postes Canada'],
+  },
+  {
+    categories: ['post_office'],
+    emoji: '📮',
     entries: [
-      'poste, La Poste, bureau de poste',
-      'bpost',
-      'Postes Canada',
       'Colissimo, Chronopost',
       'paquet',
       'envoyer un colis, récupérer un colis, déposer un colis',
@@ -79,6 +89,7 @@ export const ERRANDS: Department[] = [
   {
     categories: ['grocery'],
     emoji: '🛒',
+    kind: 'store',
     entries: [
       'supermarché, hypermarché, supérette, épicerie, dépanneur',
       'marché, courses',
@@ -102,10 +113,12 @@ export const ERRANDS: Department[] = [
   },
   {
     categories: ['pharmacy'],
+    kind: 'store',
     entries: ['pharmacie, parapharmacie', 'Jean Coutu', 'Pharmaprix'],
   },
   {
     categories: ['hardware'],
+    kind: 'store',
     entries: [
       'quincaillerie, droguerie',
       'bricolage, magasin de bricolage',

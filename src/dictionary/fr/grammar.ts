@@ -1,4 +1,5 @@
 import { type Grammar, parseList } from '../../domain/grammar';
+import { COMMON_WORDS } from './commonWords';
 
 export const GRAMMAR: Grammar = {
   conjunctions: ['et'],
@@ -38,36 +39,53 @@ export const GRAMMAR: Grammar = {
     nouvelle, autre, encore, peu, ou, demain`),
   prepositions: parseList('pour, avec, sans, en, dans, chez, sur, contre, par'),
   shoppingVerbs: parseList(`
-    acheter, achète, racheter, prendre, chercher, récupérer, commander, ramener,
-    rapporter, trouver, aller, passer, penser, il faut, ne pas oublier,
-    remplacer, changer`),
+    acheter, achète, racheter, prendre, chercher, récupérer, commander,
+    ramener, rapporter, trouver, aller, passer, penser, il faut,
+    ne pas oublier, remplacer, changer, faire, retirer, déposer, rendre,
+    renouveler`),
   choreVerbs: parseList(`
     appeler, téléphoner, nettoyer, laver, arroser, ranger, réviser, repasser,
     promener, tondre, lire, écrire`),
   errandVerbs: [
     {
       categories: ['bank'],
-      phrases: parseList('encaisser, virer, endosser'),
+      phrases: parseList(`
+        encaisser, virer, endosser, payer`),
     },
     {
       categories: ['post_office'],
-      phrases: parseList('poster, envoyer, renvoyer, expédier, affranchir'),
+      phrases: parseList(`
+        poster, envoyer, renvoyer, expédier, affranchir`),
+      exceptions: parseList(`
+        mail, email, message, sms, argent`),
     },
   ],
   decidingModifiers: [
     {
       categories: ['other'],
-      phrases: parseList('jouet, poupée, lego, déguisement, peluche, dînette'),
+      phrases: parseList(`
+        jouet, poupée, lego, déguisement, peluche, dînette`),
+      exceptions: parseList(`
+        chien, chat`),
+    },
+    {
+      categories: ['pharmacy'],
+      phrases: parseList(`
+        dentaire, capillaire, orthopédique, médical, médicale, médicaux,
+        corporel, corporelle`),
     },
   ],
   genericNouns: parseList(`
     kit, set, jeu, jeux, ensemble, accessoires, fournitures, pièces, produits,
     articles, trucs, équipement, matériel, composants, éléments, pack, paquet,
-    lot, assortiment, coffret, recharge, système, substitut, ingrédients, boîte,
-    sachet, bouteille, pot, flacon, rouleau, rouleaux, kilo, litre, morceau`),
+    lot, assortiment, coffret, recharge, système, substitut, ingrédients,
+    boîte, sachet, bouteille, pot, flacon, rouleau, rouleaux, kilo, litre,
+    morceau, outils, ustensiles, appareil, dispositif, poudre, extrait,
+    plaque, barre, pointes, boules, mélange, préparation, consommables,
+    matériaux, nécessaire`),
   descriptors: parseList(`
     noir, noire, blanc, blanche, gris, rouge, bleu, vert, verte, jaune, grand,
     grande, petit, petite, gros, grosse, mini, nature, bois, métal, acier,
     plastique, verre, coton, homme, femme, enfant`),
-  commonWords: [],
+  commonWords: COMMON_WORDS,
 };

@@ -6,7 +6,11 @@ import { toLookupWord, toSurfaceWords } from './lookupWords';
 import { parseEntry } from './parseEntry';
 import { addSpelling } from './spellingIndex';
 import { addSuggestion } from './suggestionIndex';
-import { addWordUsage } from './wordStatistics';
+import {
+  countTerm,
+  createWordStatistics,
+  registerStem,
+} from './wordStatistics';
 
 export interface LanguageData {
   departments: Department[];
@@ -20,7 +24,9 @@ interface WordForms {
   stem: string;
 }
 
-const CAPITALIZED = /^[A-Z]/;
+// A capital on the first and the last word: "Old Spice", but not "Greek yogurt".
+const BRAND_SPELLING = /^[A-Z](?:\S*|.* [A-Z]\S*)$/;
+const VARIATION_SELECTOR = '\uFE0F';
 
 const addTerm = (
   { grammar, entriesByKey, entriesByStem, brandKeys, wordStatistics }: Lexicon,
@@ -40,7 +46,8 @@ const addTerm = (
   if (!entriesByKey.has(key)) {
     entriesByKey.set(key, entry);
   }
-  if (!grammar.capitalizesNouns && CAPITALIZED.test(name)) {
+  const isBrand = !grammar.capitalizesNouns && BRAND_SPELLING.test(name);
+  if (isBrand) {
     brandKeys.add(key);
   }
   // "Mix in" must not be found by "mix": a stem key omits only inner words.
@@ -50,14 +57,24 @@ const addTerm = (
     entriesByStem.set(stemKey, entry);
   }
   const headIndex = grammar.headPosition === 'first' ? 0 : stems.length - 1;
-  stems.forEach((stem, index) =>
-    addWordUsage(
-      wordStatistics,
-      stem,
-      index === headIndex ? 'asHead' : 'asModifier',
-      entry.categories,
-    ),
-  );
+  stems.forEach((stem, index) => {
+    const usage = registerStem(wordStatistics, stem);
+    // The words of "Old Spice" say nothing about other names that have them.
+    if (!isBrand || stems.length === 1) {
+      countTerm(
+        index === headIndex ? usage.asHead : usage.asModifier,
+        entry.categories,
+      );
+    }
+  });
+};
+
+/** Makes a name that is only an emoji find the first entry with that emoji. */
+const addEmoji = ({ entriesByKey }: Lexicon, entry: DictionaryEntry): void => {
+  const key = entry.emoji?.replace(VARIATION_SELECTOR, '');
+  if (key && !entriesByKey.has(key)) {
+    entriesByKey.set(key, entry);
+  }
 };
 
 /** Indexes one language. It yields after each entry, so a caller can pause. */
@@ -72,7 +89,7 @@ export function* buildLexicon({
     entriesByKey: new Map(),
     entriesByStem: new Map(),
     brandKeys: new Set(),
-    wordStatistics: new Map(),
+    wordStatistics: createWordStatistics(),
     spellingIndex: new Map(),
     suggestionIndex: new Map(),
   };
@@ -97,6 +114,7 @@ export function* buildLexicon({
     for (const line of department.entries) {
       yield;
       const entry = parseEntry(line, department);
+      addEmoji(lexicon, entry);
       for (const name of [entry.term, ...entry.synonyms]) {
         const surfaceWords = toSurfaceWords(name);
         addTerm(lexicon, name, surfaceWords.map(registerWord), entry);

@@ -1,4 +1,5 @@
 import type { Category } from '../category';
+import type { Department } from '../department';
 import type { Grammar } from '../grammar';
 import {
   compileGrammarPatterns,
@@ -18,7 +19,7 @@ export interface DictionaryMatch {
 export interface DictionaryEntry extends DictionaryMatch {
   term: string;
   synonyms: string[];
-  isStore: boolean;
+  kind: Department['kind'];
 }
 
 /** The indexes over the entries and grammar of one language. */

@@ -2,6 +2,11 @@ import type { Category } from '../category';
 import type { CategoryRule, Grammar } from '../grammar';
 import { CONJUNCTION, toLookupKey, toLookupWords } from './lookupWords';
 
+interface IndexedRule {
+  categories: Category[];
+  exceptions: Set<string>;
+}
+
 /** The word lists of a `Grammar`, keyed by lookup key. */
 export interface GrammarIndex {
   /** Words that are left out of a stem key: articles, "of", "and". */
@@ -9,22 +14,29 @@ export interface GrammarIndex {
   prepositions: Set<string>;
   shoppingVerbs: Set<string>;
   choreVerbs: Set<string>;
-  errandVerbs: Map<string, Category[]>;
-  decidingModifiers: Map<string, Category[]>;
-  /** Generic nouns, descriptors and units: words that defer to any product. */
+  errandVerbs: Map<string, IndexedRule>;
+  decidingModifiers: Map<string, IndexedRule>;
+  /** Generic nouns and descriptors: words that defer to any product. */
   weakWords: Set<string>;
-  /** Every word of the grammar. */
+  /** Every word of the grammar, and the stems of its common words. */
   knownWords: Set<string>;
 }
 
 const toKeySet = (...lists: string[][]): Set<string> =>
   new Set(lists.flat().map(toLookupKey));
 
-const toCategoryMap = (rules: CategoryRule[]): Map<string, Category[]> =>
+const toRuleMap = (rules: CategoryRule[]): Map<string, IndexedRule> =>
   new Map(
-    rules.flatMap(({ phrases, categories }) =>
-      phrases.map(phrase => [toLookupKey(phrase), categories] as const),
-    ),
+    rules.flatMap(({ phrases, categories, exceptions = [] }) => {
+      const rule = { categories, exceptions: toKeySet(exceptions) };
+      return phrases.map(phrase => [toLookupKey(phrase), rule] as const);
+    }),
+  );
+
+const applyStemRules = (word: string, grammar: Grammar): string =>
+  grammar.stemRules.reduce(
+    (stem, [pattern, replacement]) => stem.replace(pattern, replacement),
+    word,
   );
 
 export const buildGrammarIndex = (grammar: Grammar): GrammarIndex => {
@@ -36,13 +48,15 @@ export const buildGrammarIndex = (grammar: Grammar): GrammarIndex => {
     prepositions: toKeySet(prepositions),
     shoppingVerbs: toKeySet(grammar.shoppingVerbs),
     choreVerbs: toKeySet(grammar.choreVerbs),
-    errandVerbs: toCategoryMap(grammar.errandVerbs),
-    decidingModifiers: toCategoryMap(grammar.decidingModifiers),
+    errandVerbs: toRuleMap(grammar.errandVerbs),
+    decidingModifiers: toRuleMap(grammar.decidingModifiers),
     weakWords: toKeySet(grammar.genericNouns, grammar.descriptors),
   };
+  const commonWords = toLookupWords(grammar.commonWords.join(' '));
   const knownWords = new Set([
     ...Object.values(index).flatMap(words => [...words.keys()]),
-    ...toLookupWords(grammar.commonWords.join(' ')),
+    ...commonWords,
+    ...commonWords.map(word => applyStemRules(word, grammar)),
   ]);
   return { ...index, knownWords };
 };
@@ -53,9 +67,4 @@ export const toStem = (
   grammar: Grammar,
   grammarIndex: GrammarIndex,
 ): string =>
-  grammarIndex.functionWords.has(word)
-    ? ''
-    : grammar.stemRules.reduce(
-        (stem, [pattern, replacement]) => stem.replace(pattern, replacement),
-        word,
-      );
+  grammarIndex.functionWords.has(word) ? '' : applyStemRules(word, grammar);

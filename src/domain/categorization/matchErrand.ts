@@ -1,81 +1,87 @@
-import type { DictionaryMatch, Lexicon } from './dictionary';
+import type { DictionaryEntry, DictionaryMatch, Lexicon } from './dictionary';
 import { findEntry, joinWords, type Phrase } from './segmentPhrases';
 import type { Token } from './tokenizeName';
 
+interface KeySet {
+  has: (key: string) => boolean;
+}
+
 const MAX_VERB_WORDS = 3;
 
-/** Returns the number of leading tokens that form one of `verbs`, or 0. */
-const countVerbTokens = (
-  tokens: Token[],
-  verbs: { has: (key: string) => boolean },
-): number => {
-  let count = Math.min(tokens.length, MAX_VERB_WORDS);
-  while (count > 0 && !verbs.has(joinWords(tokens.slice(0, count)))) {
-    count -= 1;
+/** Returns the leading tokens that form one of `verbs`, or an empty array. */
+const findLeadingVerb = (tokens: Token[], verbs: KeySet): Token[] => {
+  const verb = tokens.slice(0, MAX_VERB_WORDS);
+  while (verb.length > 0 && !verbs.has(joinWords(verb))) {
+    verb.pop();
   }
-  return count;
+  return verb;
 };
 
-/** Checks whether the first word starts a longer term, as in "post hole digger". */
-const startsWithProduct = (tokens: Token[], lexicon: Lexicon): boolean =>
-  [2, 3, 4].some(
-    count =>
-      count <= tokens.length && findEntry(tokens.slice(0, count), lexicon),
-  );
+/** Returns the key of the first verb or, where verbs come last, the last word. */
+const findVerbKey = (
+  tokens: Token[],
+  verbs: KeySet,
+  lexicon: Lexicon,
+): string =>
+  joinWords(findLeadingVerb(tokens, verbs)) ||
+  (lexicon.grammar.hasFinalVerbs
+    ? joinWords(findLeadingVerb(tokens.slice(-1), verbs))
+    : '');
+
+/** Finds a longer term that starts with the first word: "post hole digger". */
+const findLeadingTerm = (
+  tokens: Token[],
+  lexicon: Lexicon,
+): DictionaryEntry | undefined =>
+  [4, 3, 2]
+    .filter(length => length <= tokens.length)
+    .map(length => findEntry(tokens.slice(0, length), lexicon))
+    .find(entry => entry !== undefined);
 
 /** Removes leading verbs and articles: "go get some milk" becomes "milk". */
 export const stripShoppingVerbs = (
   tokens: Token[],
   lexicon: Lexicon,
 ): Token[] => {
-  if (tokens.length <= 1 || startsWithProduct(tokens, lexicon)) {
-    return tokens;
-  }
-  const { shoppingVerbs, errandVerbs } = lexicon.grammarIndex;
-  if (countVerbTokens(tokens, errandVerbs) > 0) {
-    return tokens;
-  }
-  const count =
-    countVerbTokens(tokens, shoppingVerbs) || (tokens[0]?.stem === '' ? 1 : 0);
-  return count > 0 && count < tokens.length
-    ? stripShoppingVerbs(tokens.slice(count), lexicon)
+  const verbLength =
+    findLeadingVerb(tokens, lexicon.grammarIndex.shoppingVerbs).length ||
+    (tokens[0]?.stem === '' ? 1 : 0);
+  return verbLength > 0 &&
+    verbLength < tokens.length &&
+    !findLeadingTerm(tokens, lexicon)
+    ? stripShoppingVerbs(tokens.slice(verbLength), lexicon)
     : tokens;
 };
 
-/** Returns the runs of tokens that can hold the verb: German also puts it last. */
-const getVerbPositions = (tokens: Token[], lexicon: Lexicon): Token[][] => [
-  ...(startsWithProduct(tokens, lexicon) ? [] : [tokens]),
-  ...(lexicon.grammar.hasFinalVerbs ? [tokens.slice(-1)] : []),
-];
-
-/** Matches by a verb such as "deposit" or "mail". */
+/** Matches by a verb that decides the store, such as "deposit" or "mail". */
 export const matchErrandVerb = (
   tokens: Token[],
   lexicon: Lexicon,
 ): DictionaryMatch | undefined => {
   const { errandVerbs } = lexicon.grammarIndex;
-  for (const run of getVerbPositions(tokens, lexicon)) {
-    const categories = errandVerbs.get(
-      joinWords(run.slice(0, countVerbTokens(run, errandVerbs))),
-    );
-    if (categories) {
-      return { categories };
-    }
+  const rule = errandVerbs.get(findVerbKey(tokens, errandVerbs, lexicon));
+  if (!rule || tokens.some(token => rule.exceptions.has(token.word))) {
+    return undefined;
   }
-  return undefined;
+  const leadingTerm = findLeadingTerm(tokens, lexicon);
+  const startsProductName =
+    !lexicon.grammar.hasFinalVerbs &&
+    leadingTerm?.categories.every(
+      category => !rule.categories.includes(category),
+    );
+  return startsProductName ? undefined : { categories: rule.categories };
 };
 
-/** Checks for a verb of a task that needs no store, as in "call the plumber". */
+/** Checks for the verb of a task that is no purchase: "call the plumber". */
 export const hasChoreVerb = (tokens: Token[], lexicon: Lexicon): boolean =>
-  getVerbPositions(tokens, lexicon).some(
-    run => countVerbTokens(run, lexicon.grammarIndex.choreVerbs) > 0,
-  );
+  findVerbKey(tokens, lexicon.grammarIndex.choreVerbs, lexicon) !== '' &&
+  !findLeadingTerm(tokens, lexicon);
 
-/** Matches a store that follows a function word, as in "milk from the bakery". */
+/** Matches a store that follows a function word: "milk from the pharmacy". */
 export const matchStoreName = (
   phrases: Phrase[],
 ): DictionaryMatch | undefined =>
   phrases.find(
     ({ entry }, index) =>
-      entry?.isStore && phrases[index - 1]?.tokens[0]?.stem === '',
+      entry?.kind === 'store' && phrases[index - 1]?.tokens[0]?.stem === '',
   )?.entry;

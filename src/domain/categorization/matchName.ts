@@ -1,3 +1,4 @@
+import { correctTypos } from './correctTypos';
 import type { Dictionary, DictionaryMatch, Lexicon } from './dictionary';
 import {
   hasChoreVerb,
@@ -6,8 +7,7 @@ import {
   stripShoppingVerbs,
 } from './matchErrand';
 import { matchDecidingModifier, matchNounPhrase } from './matchNounPhrase';
-import { findEntry, segmentPhrases } from './segmentPhrases';
-import { findSpelling, MIN_TYPO_WORD_LENGTH } from './spellingIndex';
+import { findEntry, joinWords, segmentPhrases } from './segmentPhrases';
 import { splitClauses } from './splitClauses';
 import { splitCompound } from './splitCompound';
 import {
@@ -25,63 +25,83 @@ interface Reading {
 
 const NO_STORE: DictionaryMatch = { categories: ['other'] };
 
-const matchWholeName = (readings: Reading[]): DictionaryMatch | undefined =>
+const matchExactTerm = (readings: Reading[]): DictionaryMatch | undefined =>
   readings
-    .map(({ tokens, lexicon }) =>
-      lexicon.entriesByKey.get(tokens.map(t => t.word).join('')),
-    )
-    .find(Boolean);
+    .map(({ tokens, lexicon }) => lexicon.entriesByKey.get(joinWords(tokens)))
+    .find(entry => entry !== undefined);
 
-const splitCompounds = ({ tokens, lexicon }: Reading): Reading => ({
-  lexicon,
-  tokens: lexicon.grammar.hasClosedCompounds
+/** Returns the word count of the longest term in `tokens` that names a product. */
+const measureLongestTerm = (tokens: Token[], lexicon: Lexicon): number =>
+  segmentPhrases(tokens, lexicon)
+    .filter(
+      phrase =>
+        phrase.entry &&
+        !lexicon.grammarIndex.weakWords.has(joinWords(phrase.tokens)),
+    )
+    .reduce((longest, phrase) => Math.max(longest, phrase.tokens.length), 0);
+
+const countKnownLetters = (tokens: Token[], lexicon: Lexicon): number =>
+  tokens
+    .filter(token => isKnownToken(token, lexicon))
+    .reduce((sum, token) => sum + token.surfaceWord.length, 0);
+
+/**
+ * Splits compounds and corrects typos. A correction is used only when the name
+ * as typed has no term, or when it completes a longer term.
+ */
+const refineReading = (
+  { tokens, lexicon }: Reading,
+  dictionary: Dictionary,
+): Reading & { coverage: number } => {
+  const typedTokens = lexicon.grammar.hasClosedCompounds
     ? tokens.flatMap(token => splitCompound(token, lexicon))
-    : tokens,
-});
+    : tokens;
+  const coverage = countKnownLetters(typedTokens, lexicon);
+  const correctedTokens = correctTypos(tokens, lexicon, dictionary.lexicons);
+  const isCorrectionBetter =
+    correctedTokens &&
+    (findEntry(correctedTokens, lexicon) ||
+      measureLongestTerm(correctedTokens, lexicon) >
+        measureLongestTerm(typedTokens, lexicon));
+  return isCorrectionBetter
+    ? {
+        lexicon,
+        tokens: correctedTokens,
+        coverage: Math.max(
+          coverage,
+          countKnownLetters(correctedTokens, lexicon) / 2,
+        ),
+      }
+    : { lexicon, tokens: typedTokens, coverage };
+};
+
+/** A chore buys nothing, but it can be an errand: "cancel credit card". */
+const isProduct = ({ categories }: DictionaryMatch): boolean =>
+  categories.includes('grocery') || categories.includes('hardware');
 
 const matchReading = (reading: Reading): DictionaryMatch | undefined => {
   const { lexicon } = reading;
   const tokens = stripShoppingVerbs(reading.tokens, lexicon);
   const phrases = segmentPhrases(tokens, lexicon);
   const clauses = splitClauses(phrases, lexicon);
-  return (
+  const match =
     findEntry(tokens, lexicon) ??
     matchStoreName(phrases) ??
     matchErrandVerb(tokens, lexicon) ??
-    (hasChoreVerb(tokens, lexicon) ? NO_STORE : undefined) ??
     matchDecidingModifier(clauses, lexicon) ??
-    matchNounPhrase(clauses, lexicon)
-  );
+    matchNounPhrase(clauses, lexicon);
+  return match &&
+    isProduct(match) &&
+    tokens.length > 1 &&
+    hasChoreVerb(tokens, lexicon)
+    ? NO_STORE
+    : match;
 };
 
-/** Counts the letters that are part of a dictionary term. */
-const measureCoverage = ({ tokens, lexicon }: Reading): number =>
-  tokens
-    .filter(token => isKnownToken(token, lexicon))
-    .reduce((sum, token) => sum + token.surfaceWord.length, 0);
-
-const getTermLengths = ({ tokens, lexicon }: Reading): number[] =>
-  segmentPhrases(tokens, lexicon).flatMap(phrase =>
-    phrase.entry &&
-    !lexicon.grammarIndex.weakWords.has(phrase.tokens.map(t => t.word).join(''))
-      ? [phrase.tokens.length]
-      : [],
-  );
-
-const correctTypos = (
-  { tokens, lexicon }: Reading,
-  isKnown: boolean[],
-): Reading => ({
-  lexicon,
-  tokens: tokens.map((token, index) => {
-    const spelling =
-      !isKnown[index] && token.surfaceWord.length >= MIN_TYPO_WORD_LENGTH
-        ? findSpelling(lexicon.spellingIndex, token.surfaceWord)
-        : undefined;
-    return spelling ? toToken(spelling, lexicon) : token;
-  }),
-});
-
+/**
+ * Matches the whole name in each language first. Otherwise the language that
+ * knows more of the name is tried first, and on a tie the active language.
+ */
 export const matchName = (
   name: string,
   dictionary: Dictionary,
@@ -91,38 +111,13 @@ export const matchName = (
     lexicon,
     tokens: surfaceWords.map(word => toToken(word, lexicon)),
   }));
-  const exactMatch = matchWholeName(readings);
-  if (exactMatch) {
-    return exactMatch;
-  }
-  const isKnown = surfaceWords.map((_word, index) =>
-    readings.some(({ tokens, lexicon }) =>
-      isKnownToken(tokens[index]!, lexicon),
-    ),
+  return (
+    matchExactTerm(readings) ??
+    readings
+      .map(reading => refineReading(reading, dictionary))
+      .sort((a, b) => b.coverage - a.coverage)
+      .filter((reading, index) => index === 0 || reading.coverage > 0)
+      .map(matchReading)
+      .find(match => match !== undefined)
   );
-  const candidates = readings
-    .map(reading => {
-      const split = splitCompounds(reading);
-      const corrected = correctTypos(reading, isKnown);
-      const useCorrected =
-        corrected.tokens.some(
-          (token, index) => token !== reading.tokens[index],
-        ) &&
-        (Math.max(0, ...getTermLengths(corrected)) >
-          Math.max(0, ...getTermLengths(split)) ||
-          (split.tokens.length > reading.tokens.length &&
-            findEntry(corrected.tokens, reading.lexicon)));
-      return {
-        reading: useCorrected ? corrected : split,
-        coverage: measureCoverage(split) + (useCorrected ? 0.5 : 0),
-      };
-    })
-    .sort((a, b) => b.coverage - a.coverage);
-  for (const { reading } of candidates) {
-    const match = matchReading(reading);
-    if (match) {
-      return match;
-    }
-  }
-  return undefined;
 };

@@ -1,180 +1,127 @@
-import { CATEGORIES, type Category } from '../category';
-import type { DictionaryMatch, Lexicon } from './dictionary';
+import type { Category } from '../category';
+import type { DictionaryEntry, DictionaryMatch, Lexicon } from './dictionary';
+import { type CategoryScore, scoreCategories } from './scoreCategories';
 import { joinWords, type Phrase } from './segmentPhrases';
+import {
+  isFood,
+  isProductTitle,
+  isWeakPhrase,
+  type WeightedPhrase,
+  weighPhrases,
+} from './weighPhrases';
 
-export const W = {
-  modifier: 0.6,
-  food: 0.6,
-  weak: 0.2,
-  brand: 1.1,
-  multi: 1.2,
-  decay: 0.85,
-  clause: 0.8,
-  longFoodHead: 0.5,
-  longLength: 4,
-  entryCount: 1,
-  otherRole: 0.3,
-  smoothing: 1,
-  floor: 0.05,
-  minMargin: 0.6,
-  bareHead: 1,
-  modEntry: 1,
-};
+// A name without any term is categorized only on clear evidence from its words.
+const MIN_USAGE_SCORE = 0.65;
+const MIN_SINGLE_WORD_USAGE_SCORE = 1;
+// A second store is added when its score is within this distance of the best.
+const MAX_TIE_DISTANCE = 0.7;
 
-interface Evidence {
-  phrase: Phrase;
-  isHead: boolean;
-  weight: number;
-}
+const addCategories = (
+  entry: DictionaryEntry,
+  categories: Category[],
+): DictionaryMatch => ({
+  categories: [...new Set([...entry.categories, ...categories])],
+  emoji: entry.emoji,
+});
 
-const isWeak = (phrase: Phrase, lexicon: Lexicon): boolean =>
-  lexicon.grammarIndex.weakWords.has(joinWords(phrase.tokens));
-
-const isFood = ({ entry }: Phrase): boolean =>
-  entry?.categories.length === 1 && entry.categories[0] === 'grocery';
-
+/** Matches by a modifier that outranks the head noun: "toy hammer". */
 export const matchDecidingModifier = (
   clauses: Phrase[][],
   lexicon: Lexicon,
 ): DictionaryMatch | undefined => {
-  for (const { tokens } of clauses[0] ?? []) {
-    const categories = lexicon.grammarIndex.decidingModifiers.get(
-      joinWords(tokens),
+  const tokens = clauses.flat().flatMap(phrase => phrase.tokens);
+  const rule = clauses[0]
+    ?.map(phrase =>
+      lexicon.grammarIndex.decidingModifiers.get(joinWords(phrase.tokens)),
+    )
+    .find(
+      candidate =>
+        candidate &&
+        !tokens.some(token => candidate.exceptions.has(token.word)),
     );
-    if (categories) {
-      return { categories };
-    }
-  }
-  return undefined;
+  return rule && { categories: rule.categories };
 };
 
-const weighPhrases = (clauses: Phrase[][], lexicon: Lexicon): Evidence[] => {
-  const phrases = clauses.flat();
-  const head = phrases.find(phrase => !isWeak(phrase, lexicon));
-  const isLong =
-    (clauses[0] ?? []).flatMap(phrase => phrase.tokens).length >= W.longLength;
-  let distance = 0;
-  return phrases.map(phrase => {
-    const isHead = phrase === head;
-    let weight = 1;
-    if (isWeak(phrase, lexicon)) {
-      weight = W.weak;
-    } else if (
-      lexicon.brandKeys.has(joinWords(phrase.tokens)) &&
-      (isLong || isHead)
-    ) {
-      weight = W.brand;
-    } else if (isHead) {
-      weight =
-        isLong && isFood(phrase) && lexicon.grammar.headPosition === 'last'
-          ? W.longFoodHead
-          : phrase.entry
-            ? 1
-            : W.bareHead;
-    } else {
-      weight =
-        W.modifier *
-        (isFood(phrase) ? W.food : 1) *
-        W.decay ** distance *
-        (clauses[0]?.includes(phrase) ? 1 : W.clause);
-      distance += 1;
-    }
-    return {
-      phrase,
-      isHead:
-        isHead &&
-        (phrase === phrases[0] || !isWeak(phrases[0]!, lexicon) || true),
-      weight: weight * (phrase.tokens.length > 1 ? W.multi : 1),
-    };
-  });
-};
-
-const estimateProbability = (
-  { phrase, isHead }: Evidence,
-  category: Category,
+/**
+ * Matches the longest term in head position, unless the dictionary uses the
+ * same word in `bestCategory` too, as it does "glue" in "lash glue".
+ */
+const matchHeadTerm = (
+  clauses: Phrase[][],
+  bestCategory: Category,
   lexicon: Lexicon,
-): number => {
-  const { tokens, entry } = phrase;
-  const usage =
-    tokens.length === 1
-      ? lexicon.wordStatistics.get(tokens[0]?.stem ?? '')
-      : undefined;
-  const entryCount = entry
-    ? usage
-      ? isHead
-        ? W.entryCount
-        : W.modEntry
-      : 10
-    : 0;
-  let count = entry?.categories.includes(category) ? entryCount : 0;
-  let total = entryCount;
-  if (usage) {
-    const [own, other] = isHead
-      ? [usage.asHead, usage.asModifier]
-      : [usage.asModifier, usage.asHead];
-    count += own[category] + W.otherRole * other[category];
-    total += own.total + W.otherRole * other.total;
+): DictionaryMatch | undefined => {
+  const head = clauses[0]?.[0];
+  if (
+    !head?.entry ||
+    head.entry.categories.includes('other') ||
+    isWeakPhrase(head, lexicon) ||
+    isProductTitle(clauses, lexicon)
+  ) {
+    return undefined;
   }
-  return (count + W.smoothing / 4) / (total + W.smoothing);
+  const usage =
+    head.tokens.length === 1
+      ? lexicon.wordStatistics.usageByStem.get(head.tokens[0]?.stem ?? '')
+      : undefined;
+  if (
+    usage &&
+    usage.asHead[bestCategory] + usage.asModifier[bestCategory] > 0
+  ) {
+    return undefined;
+  }
+  return isFood(head) || bestCategory === 'other'
+    ? head.entry
+    : addCategories(head.entry, [bestCategory]);
 };
 
+/** Returns the entries of the terms in the name, the heaviest first. */
+const getInnerTerms = (phrases: WeightedPhrase[]): DictionaryEntry[] =>
+  phrases
+    .filter(({ role }) => role !== 'weak')
+    .sort((a, b) => b.weight - a.weight)
+    .flatMap(({ phrase }) => phrase.entry ?? []);
+
+/** Returns the best category, and the second when both are stores and close. */
+const selectCategories = (
+  best: CategoryScore,
+  second: CategoryScore,
+): Category[] =>
+  best.category !== 'other' &&
+  second.category !== 'other' &&
+  best.score - second.score < MAX_TIE_DISTANCE
+    ? [best.category, second.category]
+    : [best.category];
+
+/** Matches by the head noun, then by any term in the name, then by word usage. */
 export const matchNounPhrase = (
   clauses: Phrase[][],
   lexicon: Lexicon,
 ): DictionaryMatch | undefined => {
-  const evidence = weighPhrases(clauses, lexicon);
-  const scores = CATEGORIES.map(category => ({
-    category,
-    score: evidence.reduce(
-      (sum, item) =>
-        sum +
-        item.weight *
-          Math.log(W.floor + estimateProbability(item, category, lexicon)),
-      0,
-    ),
-  })).sort((a, b) => b.score - a.score);
-  const best = scores[0]!;
-  const head = evidence.find(item => item.isHead);
-  const entries = [...evidence]
-    .sort((a, b) => b.weight - a.weight)
-    .flatMap(item =>
-      item.phrase.entry && !isWeak(item.phrase, lexicon)
-        ? [item.phrase.entry]
-        : [],
-    );
-  // Without a modifier that objects, the head's own entry holds.
-  if (head?.phrase.entry) {
-    const modifiers = evidence.filter(item => item !== head);
-    const support = (category: Category) =>
-      modifiers.reduce(
-        (sum, item) =>
-          sum +
-          item.weight *
-            Math.log(W.floor + estimateProbability(item, category, lexicon)),
-        0,
-      );
-    if (
-      head.phrase.entry.categories.some(
-        category => support(category) >= support(best.category) - 0.2,
-      )
-    ) {
-      return head.phrase.entry;
-    }
+  const phrases = weighPhrases(clauses, lexicon);
+  const [best, second] = scoreCategories(phrases, lexicon);
+  if (!best || !second) {
+    return undefined;
   }
-  const entry = entries.find(candidate =>
-    candidate.categories.includes(best.category),
+  const headTerm = matchHeadTerm(clauses, best.category, lexicon);
+  if (headTerm) {
+    return headTerm;
+  }
+  const categories = selectCategories(best, second);
+  const innerTerms = getInnerTerms(phrases);
+  const innerTerm = innerTerms.find(entry =>
+    entry.categories.includes(best.category),
   );
-  if (entry) {
-    return entry;
+  if (innerTerm) {
+    return addCategories(innerTerm, categories);
   }
-  return best.score - scores[3]!.score >= W.minMargin
-    ? {
-        categories: scores
-          .filter(s => s.score > best.score - 0.15)
-          .map(s => s.category)
-          .filter(
-            (c, i, all) => i === 0 || (c !== 'other' && all[0] !== 'other'),
-          ),
-      }
-    : (entries[0] ?? evidence[0]?.phrase.entry);
+  const minScore =
+    phrases.length > 1 ? MIN_USAGE_SCORE : MIN_SINGLE_WORD_USAGE_SCORE;
+  if (innerTerms.length > 0 || best.score >= minScore) {
+    return { categories };
+  }
+  // Only weak words remain, such as "bags" in "zorbplex bags".
+  return phrases.find(({ phrase }) =>
+    phrase.entry?.categories.includes(best.category),
+  )?.phrase.entry;
 };

@@ -12,6 +12,6 @@ export const parseEntry = (
   const [prefix = '', emoji = department.emoji] =
     LEADING_EMOJI.exec(line) ?? [];
   const [term = '', ...synonyms] = line.slice(prefix.length).split(', ');
-  const { categories, isStore = false } = department;
-  return { term, synonyms, categories, emoji, isStore };
+  const { categories, kind } = department;
+  return { term, synonyms, categories, emoji, kind };
 };

@@ -1,3 +1,5 @@
+import { addToBucket } from './addToBucket';
+
 /**
  * Words grouped by length with their first two letters, and by length with
  * their last two. One edit leaves at least one of the two pairs unchanged.
@@ -18,12 +20,7 @@ export const addSpelling = (index: SpellingIndex, word: string): void => {
     return;
   }
   for (const key of getBucketKeys(word, word.length)) {
-    const bucket = index.get(key);
-    if (bucket) {
-      bucket.push(word);
-    } else {
-      index.set(key, [word]);
-    }
+    addToBucket(index, key, word);
   }
 };
 

@@ -3,16 +3,19 @@ import { joinWords, type Phrase } from './segmentPhrases';
 import { CLAUSE_BREAK } from './tokenizeName';
 
 const STARTS_WITH_DIGIT = /^\d/;
+const HAS_TWO_LETTERS = /[a-z][a-z\d]/;
 
-/** Checks for a function word, a size or a verb, none of which names a product. */
+/** Checks for a function word, a size, a verb or a symbol: none names a product. */
 const isFiller = ({ tokens, entry }: Phrase, lexicon: Lexicon): boolean => {
   const key = joinWords(tokens);
+  if (tokens.length > 1) {
+    return false;
+  }
   return (
-    (tokens.length === 1 && tokens[0]?.stem === '') ||
-    (!entry &&
-      (key.length === 1 ||
-        STARTS_WITH_DIGIT.test(key) ||
-        lexicon.grammarIndex.shoppingVerbs.has(key)))
+    tokens[0]?.stem === '' ||
+    !HAS_TWO_LETTERS.test(key) ||
+    lexicon.grammarIndex.shoppingVerbs.has(key) ||
+    (!entry && STARTS_WITH_DIGIT.test(key))
   );
 };
 

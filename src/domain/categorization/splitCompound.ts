@@ -1,50 +1,74 @@
 import type { Lexicon } from './dictionary';
 import { isKnownToken, type Token, toToken } from './tokenizeName';
 
-const MIN_PART_LENGTH = 2;
+const MIN_MODIFIER_LENGTH = 3;
+const MIN_HEAD_LENGTH = 2;
 // A shorter known part is accepted only when the other part is known too.
-const MIN_UNVERIFIED_PART_LENGTH = 4;
-const MIN_COMPOUND_LENGTH = 6;
+const MIN_UNVERIFIED_PART_LENGTH = 5;
 const MAX_COMPOUND_LENGTH = 40;
+
+interface Split {
+  modifier: Token;
+  head: Token;
+}
 
 const isKnownPart = (token: Token, lexicon: Lexicon): boolean =>
   token.stem !== '' && isKnownToken(token, lexicon);
 
+const isUnverifiedPart = (
+  token: Token,
+  lexicon: Lexicon,
+  minLength: number,
+): boolean =>
+  token.surfaceWord.length >= minLength && isKnownPart(token, lexicon);
+
+/** Returns every way to split the word in two, the longest head first. */
+const getSplits = (surfaceWord: string, lexicon: Lexicon): Split[] => {
+  const splits: Split[] = [];
+  for (
+    let index = MIN_MODIFIER_LENGTH;
+    index <= surfaceWord.length - MIN_HEAD_LENGTH;
+    index += 1
+  ) {
+    splits.push({
+      modifier: toToken(surfaceWord.slice(0, index), lexicon),
+      head: toToken(surfaceWord.slice(index), lexicon),
+    });
+  }
+  return splits;
+};
+
 /**
- * Splits an unknown closed compound before its longest known ending, else after
- * its longest known start: "Dinkelvollkornbrot" ends with "Vollkornbrot".
+ * Splits an unknown closed compound into known parts, where it has any:
+ * "Dinkelvollkornbrot" becomes "Dinkel" and "Vollkornbrot".
  */
 export const splitCompound = (token: Token, lexicon: Lexicon): Token[] => {
-  const { surfaceWord } = token;
   if (
-    surfaceWord.length < MIN_COMPOUND_LENGTH ||
-    surfaceWord.length > MAX_COMPOUND_LENGTH ||
+    token.surfaceWord.length > MAX_COMPOUND_LENGTH ||
     isKnownToken(token, lexicon)
   ) {
     return [token];
   }
-  const lastIndex = surfaceWord.length - MIN_PART_LENGTH;
-  for (let index = MIN_PART_LENGTH + 1; index <= lastIndex; index += 1) {
-    const head = toToken(surfaceWord.slice(index), lexicon);
-    if (isKnownPart(head, lexicon)) {
-      const modifier = toToken(surfaceWord.slice(0, index), lexicon);
-      if (
-        head.stem.length >= MIN_UNVERIFIED_PART_LENGTH ||
-        isKnownPart(modifier, lexicon)
-      ) {
-        return [...splitCompound(modifier, lexicon), head];
-      }
-    }
-  }
-  for (
-    let index = lastIndex - 1;
-    index > MIN_UNVERIFIED_PART_LENGTH;
-    index -= 1
-  ) {
-    const modifier = toToken(surfaceWord.slice(0, index), lexicon);
-    if (isKnownPart(modifier, lexicon)) {
-      return [modifier, toToken(surfaceWord.slice(index), lexicon)];
-    }
-  }
-  return [token];
+  const splits = getSplits(token.surfaceWord, lexicon);
+  const split =
+    splits.find(
+      ({ modifier, head }) =>
+        isUnverifiedPart(head, lexicon, MIN_UNVERIFIED_PART_LENGTH) ||
+        (isKnownPart(head, lexicon) && isKnownPart(modifier, lexicon)),
+    ) ??
+    splits.find(
+      ({ head }) => isUnverifiedPart(head, lexicon, 4) && head.stem.length >= 4,
+    ) ??
+    splits
+      .reverse()
+      .find(
+        ({ modifier, head }) =>
+          head.surfaceWord.length > 2 && isUnverifiedPart(modifier, lexicon, 4),
+      );
+  return split
+    ? [
+        ...splitCompound(split.modifier, lexicon),
+        ...splitCompound(split.head, lexicon),
+      ]
+    : [token];
 };

@@ -33,7 +33,7 @@ const getRank = (
     return Math.max(synonymPenalty, innerWordPenalty);
   }
   const lengthPenalty = Math.min(surfaceWords.length, 3);
-  const isProduct = !entry.isStore && entry.categories[0] !== 'other';
+  const isProduct = entry.kind !== 'store' && entry.categories[0] !== 'other';
   return (
     2 + lengthPenalty + synonymPenalty + innerWordPenalty + (isProduct ? 0 : 2)
   );
@@ -44,6 +44,9 @@ export const addSuggestion = (
   indexedName: IndexedName,
 ): void => {
   const { name, surfaceWords, entry } = indexedName;
+  if (entry.kind === 'topic') {
+    return;
+  }
   surfaceWords.forEach((word, wordIndex) => {
     if (wordIndex > 0 && word.length < MIN_INNER_WORD_LENGTH) {
       return;

@@ -33,6 +33,7 @@ export const isKnownToken = (
   { word, stem }: Token,
   lexicon: Lexicon,
 ): boolean =>
-  lexicon.wordStatistics.has(stem) ||
+  lexicon.wordStatistics.usageByStem.has(stem) ||
   lexicon.entriesByKey.has(word) ||
-  lexicon.grammarIndex.knownWords.has(word);
+  lexicon.grammarIndex.knownWords.has(word) ||
+  lexicon.grammarIndex.knownWords.has(stem);
