@@ -13,7 +13,7 @@ from hereabouts_server.app import create_app
 from hereabouts_server.database import create_database_engine
 from hereabouts_server.migrations import migrate_database
 from hereabouts_server.settings import Settings, normalize_database_url
-from tests.server_process import ServerProcess
+from tests.server_process import EXECUTABLE, ServerProcess
 
 TEST_DATABASE_URL = os.environ.get("TEST_DATABASE_URL")
 
@@ -95,9 +95,9 @@ def start_server(database_url, tmp_path):
     """Start `hereabouts-server serve` on a free loopback port, with extra environment variables."""
     servers = []
 
-    def start(**environment):
+    def start(executable=EXECUTABLE, **environment):
         log_path = tmp_path / f"server-{len(servers)}.log"
-        server = ServerProcess({"DATABASE_URL": database_url, **environment}, log_path)
+        server = ServerProcess({"DATABASE_URL": database_url, **environment}, log_path, executable)
         servers.append(server)
         server.wait_until_listening()
         return server

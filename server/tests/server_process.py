@@ -22,7 +22,7 @@ def wait_until(get_result, timeout=TIMEOUT_SECONDS):
 
 
 class ServerProcess:
-    def __init__(self, environment, log_path, executable=EXECUTABLE):
+    def __init__(self, environment, log_path, executable):
         self.log_path = log_path
         self.url = None
         with log_path.open("w") as log_file:
@@ -39,6 +39,11 @@ class ServerProcess:
 
     def read_log(self):
         return self.log_path.read_text()
+
+    def read_resident_bytes(self):
+        return (
+            int(subprocess.check_output(["ps", "-o", "rss=", "-p", str(self.process.pid)])) * 1024
+        )
 
     def stop(self):
         """Send SIGTERM and wait for the exit."""

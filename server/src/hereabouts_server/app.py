@@ -43,6 +43,8 @@ def create_app(settings: Settings) -> FastAPI:
         title="Hereabouts",
         version=version("hereabouts-server"),
         lifespan=manage_lifespan,
+        # The documentation pages load scripts from a third party. /openapi.json stays.
+        docs=None,
         max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: to_camel(route.name),
         separate_input_output_schemas=False,

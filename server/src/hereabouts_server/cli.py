@@ -1,5 +1,6 @@
 """The `hereabouts-server` command."""
 
+import gc
 import json
 import os
 import socket
@@ -16,6 +17,8 @@ from hereabouts_server.settings import Settings
 from hereabouts_server.sync.commands import reset_generations
 
 GRACEFUL_SHUTDOWN_SECONDS = 3
+# Longer than a proxy's usual 60 s, so that the server never closes a connection being reused.
+KEEP_ALIVE_SECONDS = 75
 
 cli = typer.Typer(
     help="Encrypted sync relay and store lookup for Hereabouts.",
@@ -46,8 +49,11 @@ def serve(
     check_address_available(host, port)
     with open_database(settings) as engine:
         load_bundled_stores(engine)
+    app = create_app(settings)
+    # Exempts the imported modules from garbage collection, which would pause every request.
+    gc.freeze()
     uvicorn.run(
-        create_app(settings),
+        app,
         host=host,
         port=port,
         # An access log line holds the client's address and the position sent to /places.
@@ -56,11 +62,9 @@ def serve(
         ws="none",
         forwarded_allow_ips=settings.trusted_proxies,
         server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
     )
-
-
-cli.command()(import_stores)
 
 
 @cli.command()
@@ -69,4 +73,5 @@ def export_openapi() -> None:
     typer.echo(json.dumps(create_app(Settings.model_construct()).openapi(), indent=2))
 
 
+cli.command()(import_stores)
 cli.command()(reset_generations)

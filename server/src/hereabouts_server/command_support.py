@@ -5,11 +5,12 @@ from contextlib import contextmanager
 from typing import NoReturn
 
 import typer
+from alembic.util import CommandError
 from pydantic import ValidationError
-from sqlalchemy import Engine
+from sqlalchemy import Engine, exc
 
 from hereabouts_server.database import create_database_engine
-from hereabouts_server.errors import DATABASE_UNAVAILABLE_ERRORS, summarize_database_error
+from hereabouts_server.errors import summarize_database_error
 from hereabouts_server.migrations import migrate_database
 from hereabouts_server.settings import Settings
 
@@ -30,12 +31,12 @@ def load_settings() -> Settings:
 
 @contextmanager
 def open_database(settings: Settings) -> Iterator[Engine]:
-    """Yield an engine for the migrated database; exit with one line if it is unavailable."""
+    """Yield an engine for the migrated database; exit with one line if it is unusable."""
     engine = create_database_engine(settings.database_url)
     try:
         migrate_database(engine)
         yield engine
-    except DATABASE_UNAVAILABLE_ERRORS as error:
+    except (exc.DBAPIError, exc.TimeoutError, CommandError) as error:
         exit_with_error(
             f"cannot use the database at DATABASE_URL: {summarize_database_error(error)}"
         )

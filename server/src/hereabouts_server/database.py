@@ -1,6 +1,7 @@
 """The engine, the table metadata and the locks shared by every feature."""
 
 import sqlite3
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Annotated, Any
@@ -51,8 +52,21 @@ def create_database_engine(database_url: str) -> Engine:
     return engine
 
 
+def enable_wal_mode(connection: sqlite3.Connection) -> None:
+    """Retry while another process converts the same new file; SQLite's timeout does not apply."""
+    deadline = time.monotonic() + DATABASE_TIMEOUT_SECONDS
+    while True:
+        try:
+            connection.execute("PRAGMA journal_mode = WAL")
+            return
+        except sqlite3.OperationalError as error:
+            if error.sqlite_errorcode != sqlite3.SQLITE_BUSY or time.monotonic() > deadline:
+                raise
+            time.sleep(0.01)
+
+
 def configure_sqlite(connection: sqlite3.Connection, _record: object) -> None:
-    connection.execute("PRAGMA journal_mode = WAL")
+    enable_wal_mode(connection)
     connection.execute("PRAGMA synchronous = FULL")
     connection.execute("PRAGMA foreign_keys = ON")
 

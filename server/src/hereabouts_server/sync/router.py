@@ -75,12 +75,23 @@ async def subscribe_to_list(
         ) from None
 
 
+async def wait_for_change(change_flag: asyncio.Event, deadline: float) -> bool:
+    """Return whether the list changed before `deadline`, a time of the event loop's clock."""
+    try:
+        async with asyncio.timeout_at(deadline):
+            await change_flag.wait()
+    except TimeoutError:
+        return False
+    change_flag.clear()
+    return True
+
+
 async def generate_events(change_flag: asyncio.Event) -> AsyncIterator[ServerSentEvent]:
-    yield PING_EVENT
     while True:
-        await change_flag.wait()
-        change_flag.clear()
-        yield CHANGED_EVENT
+        yield PING_EVENT
+        next_ping_time = asyncio.get_running_loop().time() + PING_INTERVAL_SECONDS
+        while await wait_for_change(change_flag, next_ping_time):
+            yield CHANGED_EVENT
 
 
 @router.get(
@@ -96,7 +107,7 @@ async def stream_changes(
         generate_events(change_flag),
         # no-transform asks a proxy not to compress, and so not to buffer, the stream.
         headers={"Cache-Control": "no-store, no-transform"},
-        ping=PING_INTERVAL_SECONDS,
-        ping_message_factory=lambda: PING_EVENT,
+        # The library's heartbeat is an extra task, which adds an eighth to a stream's memory.
+        ping=0,
         send_timeout=SEND_TIMEOUT_SECONDS,
     )
