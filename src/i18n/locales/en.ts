@@ -275,7 +275,7 @@ export const en = {
     unlinkConfirm: 'Unlink',
     unlinked: 'Other devices are unlinked',
     accountChangedBody:
-      'Someone else may have signed in. Merge to add your items to that list, or replace to remove them from this device.',
+      'Someone else may have signed in, or you unlinked devices elsewhere. Merge adds your items to that list. Replace removes them from this device.',
     merge: 'Merge my items',
     replace: 'Replace my items',
     replaceTitle: 'Replace your items?',

@@ -1,1 +1,333 @@
-export { en as es } from './en';
+import type { Translation } from './en';
+
+export const es: Translation = {
+  common: {
+    appName: 'Hereabouts',
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    delete: 'Eliminar',
+    dismiss: 'Ocultar',
+    done: 'Listo',
+    justNow: 'ahora mismo',
+    tryAgain: 'Reintentar',
+    undo: 'Deshacer',
+    itemCount_one: '{{count}} artículo',
+    itemCount_other: '{{count}} artículos',
+  },
+  category: {
+    grocery: 'Supermercado',
+    pharmacy: 'Farmacia',
+    hardware: 'Ferretería',
+    bank: 'Banco',
+    post_office: 'Correos',
+    other: 'Otros',
+  },
+  list: {
+    fieldLabel: 'Añadir artículos',
+    placeholder: 'Leche, pilas, sellos…',
+    add: 'Añadir a la lista',
+    addName: 'Añadir {{name}}',
+    share: 'Compartir lista',
+    openCount_one: '{{count}} por comprar',
+    openCount_other: '{{count}} por comprar',
+    nothingToGet: 'Nada pendiente',
+    purchased: 'Comprado',
+    clear: 'Vaciar',
+    clearLabel: 'Vaciar los artículos comprados',
+    clearsIn: 'Se borra {{time}}',
+    sorting: 'Clasificando…',
+    alsoAt: 'También en: {{categories}}',
+    editHint: 'Abre los detalles',
+    check: 'Lo tengo',
+    uncheck: 'Desmarcar',
+    emptyTitle: 'Tu lista está vacía:',
+    emptyBody: 'escribe algunas cosas, separadas por comas.',
+    examples: { grocery: 'Leche', hardware: 'Pilas', post_office: 'Sellos' },
+    allPurchasedTitle: 'Eso es todo',
+    allPurchasedBody: 'Lo comprado se borra solo a los dos días.',
+    overviewTitle: '¿Vas a salir de compras?',
+    overviewBody:
+      'Elige un tipo de tienda para ver qué comprar allí, o un artículo para editarlo.',
+  },
+  toast: {
+    added_one: '{{count}} añadido',
+    added_other: '{{count}} añadidos',
+    updated_one: '{{count}} cantidad actualizada',
+    updated_other: '{{count}} cantidades actualizadas',
+    duplicates_one: '{{count}} ya en la lista',
+    duplicates_other: '{{count}} ya en la lista',
+    tooLong_one: '{{count}} de más de {{limit}} caracteres sigue en el campo',
+    tooLong_other:
+      '{{count}} de más de {{limit}} caracteres siguen en el campo',
+    overflow_one: '{{count}} más sigue en el campo ({{limit}} cada vez)',
+    overflow_other: '{{count}} más siguen en el campo ({{limit}} cada vez)',
+    inputTooLong: 'Son más de {{limit, number}} caracteres. Prueba por partes.',
+    nothingToAdd: 'Escribe el nombre de algo que comprar',
+    checked: 'Ya tienes «{{name}}»',
+    deleted: 'Se eliminó «{{name}}»',
+    restored: '«{{name}}» vuelve a estar en tu lista',
+    cleared_one: 'Se quitó {{count}} artículo',
+    cleared_other: 'Se quitaron {{count}} artículos',
+    correctionRemoved: 'Se quitó la corrección de «{{name}}»',
+    nothingToShare: 'Añade primero algo que compartir',
+    shareFailed: 'No se pudo compartir. Inténtalo de nuevo.',
+    settingsFailed:
+      'No se pudo abrir Ajustes. Ábrelo desde la pantalla de inicio.',
+  },
+  notice: {
+    writeErrorTitle: 'Tus últimos cambios aún no se han guardado',
+    writeErrorBody:
+      'Deja Hereabouts abierto mientras lo reintenta. Liberar espacio puede ayudar.',
+    unreadableTitle_one: 'No se pudo leer {{count}} artículo guardado',
+    unreadableTitle_other: 'No se pudieron leer {{count}} artículos guardados',
+    unreadableBody: 'No se ha borrado nada y el resto de tu lista está bien.',
+    localOnlyTitle: 'Tu lista solo está en este dispositivo',
+    localOnlyBody:
+      'Inicia sesión en iCloud y activa iCloud Drive, o vincula un dispositivo.',
+    accountChangedTitle: 'Tu cuenta en la nube tiene otra lista',
+    accountChangedBody:
+      'La sincronización está en pausa hasta que elijas qué conservar.',
+    choose: 'Elegir',
+  },
+  item: {
+    title: 'Artículo',
+    name: 'Nombre',
+    quantity: 'Cantidad',
+    categories: 'Dónde comprarlo',
+    note: 'Nota',
+    notePlaceholder: 'Marca, tamaño, lo que quieras recordar',
+    save: 'Guardar',
+    source: {
+      dictionary: 'Clasificado por el diccionario integrado',
+      ai: 'Clasificado por la IA de tu dispositivo',
+      user: 'Clasificado por ti',
+      none: 'Aún sin clasificar. Elige dónde lo comprarías.',
+    },
+    error: {
+      empty: 'Ponle un nombre.',
+      tooLong: 'Usa {{limit}} caracteres como máximo.',
+      duplicate: 'Eso ya está en tu lista.',
+    },
+    discardTitle: '¿Descartar los cambios?',
+    discardBody: 'El artículo se queda como estaba.',
+    discard: 'Descartar',
+    keepEditing: 'Seguir editando',
+    deletedTitle: 'Este artículo se eliminó',
+    deletedBody: 'Se quitó desde otro lugar mientras lo tenías abierto.',
+    restoreAndSave: 'Recuperar y guardar',
+  },
+  nearby: {
+    title: '¿Qué hay aquí?',
+    locating: 'Buscando tu tienda…',
+    locateAgain: 'Buscar de nuevo',
+    distance: '{{distance}} m',
+    distanceAway: '{{category}} · a {{distance}} m',
+    chosenByYou: 'Elegido por ti',
+    progress: '{{purchasedCount}} de {{totalCount}}',
+    progressLabel: 'Artículos comprados aquí',
+    otherStores: '¿No es esta tienda?',
+    anotherKind: 'Otro tipo de tienda',
+    pickerTitle: '¿Dónde estás comprando?',
+    nothing: 'Nada',
+    roughTitle: 'Ubicación aproximada',
+    roughBody: 'Puede que esta no sea tu tienda. Mira las demás abajo.',
+    roughNoStoreBody:
+      'La ubicación es aproximada y quizá no la hayamos visto. Elige abajo el tipo de tienda.',
+    emptyTitle: {
+      grocery: 'No hay nada en tu lista para un supermercado.',
+      pharmacy: 'No hay nada en tu lista para una farmacia.',
+      hardware: 'No hay nada en tu lista para una ferretería.',
+      bank: 'No hay nada en tu lista para un banco.',
+      post_office: 'No hay nada en tu lista para una oficina de correos.',
+    },
+    emptyBody: 'Puedes pasar de largo.',
+    allDoneTitle: 'Todo listo aquí',
+    allDoneBody: 'Ya tienes todo lo de esta tienda.',
+    unsorted_one: '{{count}} artículo sigue sin clasificar',
+    unsorted_other: '{{count}} artículos siguen sin clasificar',
+    openSettings: 'Abrir Ajustes',
+    failure: {
+      noStore: {
+        title: 'No se reconoce ninguna tienda cerca',
+        body: 'No conocemos ninguna a menos de {{radiusM}} m. Elige abajo el tipo de tienda.',
+      },
+      denied: {
+        title: 'Ubicación no permitida',
+        body: 'Hereabouts mira dónde estás solo cuando tocas, para encontrar tu tienda. Nunca se guarda.',
+      },
+      servicesOff: {
+        title: 'La ubicación está desactivada',
+        body: 'Activa la ubicación de este dispositivo para encontrar tu tienda. Nunca se guarda.',
+      },
+      offline: {
+        title: 'Estás sin conexión',
+        body: 'Buscar la tienda necesita conexión. Tu lista no: elige abajo el tipo de tienda.',
+      },
+      lookupFailed: {
+        title: 'No se pudieron buscar tiendas',
+        body: 'Inténtalo de nuevo o elige abajo el tipo de tienda.',
+      },
+      timeout: {
+        title: 'Está tardando demasiado',
+        body: 'La señal puede ser débil en interiores. Inténtalo de nuevo o elige abajo el tipo de tienda.',
+      },
+    },
+  },
+  sync: {
+    short: {
+      synced: 'Al día',
+      syncing: 'Enviando',
+      offline: 'Sin conexión',
+      unavailable: 'Sin sincronizar',
+    },
+    title: {
+      synced: 'Todo al día',
+      syncing: 'Sincronizando…',
+      offline: 'Sin conexión',
+      unavailable: 'Sincronización desactivada',
+    },
+    pending_one: '{{count}} cambio en espera',
+    pending_other: '{{count}} cambios en espera',
+    lastSync: 'Sincronizado {{time}}',
+    neverSynced: 'Aún sin sincronizar',
+    encrypted: 'Cifrado',
+    syncNowHint: 'Sincroniza ahora',
+    onlyThisDevice: 'Solo este dispositivo',
+    problem: {
+      noNetwork: 'No hay conexión. Los cambios se enviarán cuando vuelva.',
+      serverUnreachable: 'El servidor no responde. Seguiremos intentándolo.',
+      rateLimited: 'El servidor está ocupado. Lo reintentaremos en breve.',
+      accessRefused:
+        'El servidor rechazó este dispositivo. Tu lista está a salvo aquí.',
+      signedOut:
+        'No has iniciado sesión en iCloud, o iCloud Drive está desactivado.',
+      keyUnreadable:
+        'No se pudo leer la clave. Desbloquea el dispositivo e inténtalo de nuevo.',
+      accountChanged:
+        'Tu cuenta en la nube tiene otra lista. Elige qué conservar.',
+      listFull:
+        'La lista sincronizada está llena. Lo nuevo se queda en este dispositivo.',
+      recordRefused:
+        'El servidor rechazó un cambio. Se queda en este dispositivo.',
+    },
+  },
+  settings: {
+    title: 'Ajustes',
+    sync: 'Sincronización',
+    radius: 'Buscar tiendas a menos de',
+    sorting: 'Clasificación',
+    ai: 'Clasificar lo inusual con IA',
+    aiDetail: 'Funciona solo en este dispositivo',
+    general: 'General',
+    deletedDetail: 'Se conservan 30 días',
+    privacyDetail: 'Sin cuenta, sin anuncios, sin rastreo',
+    credit: 'Datos de tiendas © colaboradores de OpenStreetMap',
+  },
+  language: {
+    title: 'Idioma',
+    system: 'El del dispositivo',
+    footnote:
+      'Los nombres de los artículos se entienden en este idioma y en inglés.',
+  },
+  corrections: {
+    title: 'Tus correcciones',
+    none: 'Ninguna todavía',
+    emptyTitle: 'Aún no hay correcciones',
+    emptyBody:
+      'Cambia dónde se vende un artículo y Hereabouts lo recordará la próxima vez.',
+    remove: 'Quitar la corrección de {{name}}',
+    reset: 'Restablecer todo',
+    resetTitle: '¿Restablecer todas las correcciones?',
+    resetBody:
+      'El diccionario volverá a clasificar los artículos nuevos, en todos tus dispositivos. Los de tu lista se quedan como están.',
+    resetConfirm: 'Restablecer',
+  },
+  deleted: {
+    title: 'Eliminados hace poco',
+    emptyTitle: 'Aquí no hay nada',
+    emptyBody:
+      'Los artículos eliminados esperan aquí 30 días, por si quieres recuperarlos.',
+    deletedAt: 'Eliminado {{time}}',
+    purchasedAt: 'Comprado {{time}}',
+    restore: 'Recuperar',
+    restoreLabel: 'Recuperar {{name}}',
+  },
+  link: {
+    title: 'Vincular un dispositivo',
+    showTab: 'Mostrar código',
+    enterTab: 'Escribir código',
+    showBody:
+      'Escanéalo con la cámara de tu otro dispositivo, o escribe allí el código en Hereabouts.',
+    qrLabel: 'Código QR para vincular',
+    warning: 'Quien tenga este código puede ver y cambiar tu lista.',
+    noCodeTitle: 'Aún no hay código',
+    noCodeBody:
+      'Crea un código para sincronizar esta lista sin cuenta en la nube.',
+    createCode: 'Crear un código',
+    enterBody:
+      'En tu otro dispositivo, abre Ajustes, luego «Vincular un dispositivo», y escribe aquí su código.',
+    codeLabel: 'Código',
+    invalidCode: 'Ese código no es correcto. Revisa si hay alguna errata.',
+    ownCode: 'Este dispositivo ya usa ese código.',
+    join: 'Vincular este dispositivo',
+    confirmTitle: '¿Vincular con esa lista?',
+    confirmBody:
+      'Tus artículos se combinan con ella y cualquier dispositivo con ese código podrá verlos. Usa solo un código de un dispositivo tuyo o de alguien de confianza.',
+    confirm: 'Vincular y combinar',
+    linkedTitle: 'Vinculado',
+    linkedBody:
+      'Las dos listas se están combinando. Desde ahora, los cambios se ven en ambos dispositivos.',
+    failed: 'No funcionó y no se ha cambiado nada. Inténtalo de nuevo.',
+    unlink: 'Desvincular los demás',
+    unlinkTitle: '¿Desvincular los demás dispositivos?',
+    unlinkBody:
+      'Tendrás un código nuevo. Los dispositivos con el anterior conservan su copia, pero dejan de sincronizarse contigo. Los de tu cuenta en la nube siguen vinculados.',
+    unlinkConfirm: 'Desvincular',
+    unlinked: 'Los demás dispositivos están desvinculados',
+    accountChangedBody:
+      'Quizá otra persona inició sesión, o desvinculaste dispositivos desde otro lugar. Combinar añade tus artículos a esa lista. Sustituir los quita de este dispositivo.',
+    merge: 'Combinar mis artículos',
+    replace: 'Sustituir mis artículos',
+    replaceTitle: '¿Sustituir tus artículos?',
+    replaceBody:
+      'Tus artículos y correcciones se quitan de este dispositivo, y la lista de la cuenta ocupa su lugar.',
+    replaceConfirm: 'Sustituir',
+  },
+  privacy: {
+    title: 'Privacidad',
+    headline: 'Tu lista es tuya',
+    intro: 'Sin cuenta, sin anuncios y sin analíticas.',
+    device: {
+      title: 'En tu dispositivo',
+      body: 'Tu lista, tus correcciones y tus ajustes. Los artículos también se clasifican aquí, con IA o sin ella.',
+    },
+    server: {
+      title: 'En el servidor',
+      body: 'Una copia cifrada que solo tus dispositivos pueden leer. El servidor ve cuántas entradas hay, cuándo cambian y un identificador aleatorio por dispositivo. Lo eliminado desaparece a los 30 días.',
+    },
+    key: {
+      title: 'Tu clave',
+      body: 'Viaja por el llavero de iCloud, tu copia de seguridad de Android o un código que tú muestras. Nosotros nunca la tenemos.',
+    },
+    location: {
+      title: 'Tu ubicación',
+      body: 'Se envía a nuestro servidor cuando tocas «¿Qué hay aquí?», solo para buscar tiendas. No se guarda, no se registra ni se asocia a tu lista.',
+    },
+    watch: {
+      title: 'Tu reloj',
+      body: 'Recibe la lista de tu teléfono. En Wear OS puede pasar por servidores de Google.',
+    },
+    credit:
+      'Datos de tiendas © colaboradores de OpenStreetMap, bajo la Open Database License: openstreetmap.org/copyright',
+  },
+  crash: {
+    render: {
+      title: 'Algo ha ido mal',
+      body: 'Tu lista está a salvo. Sigamos donde lo dejaste.',
+    },
+    load: {
+      title: 'No se pudo abrir tu lista',
+      body: 'No se ha cambiado ni borrado nada. Inténtalo de nuevo o actualiza Hereabouts.',
+    },
+  },
+};
