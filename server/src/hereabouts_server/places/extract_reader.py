@@ -26,7 +26,7 @@ from hereabouts_server.places.tag_mapping import (
 
 # The node location index takes 16 bytes a node. Up to this file size it holds every node, which
 # is fastest. Above it, extra passes limit the index to the nodes of store outlines.
-FULL_INDEX_MAX_FILE_BYTES = 128 * 1024**2
+FULL_INDEX_MAX_FILE_BYTES = 64 * 1024**2
 
 # An IdFilter is a bitmap over the range of its ids: this many ids take 1 GiB.
 NODE_IDS_PER_PASS = 2**33

@@ -10,7 +10,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from itertools import islice
 
-from sqlalchemy import Connection, Engine, delete, insert, select, update
+from sqlalchemy import Connection, Engine, delete, func, insert, select, text, update
 from sqlalchemy.exc import IntegrityError
 
 from hereabouts_server.database import begin_maintenance
@@ -39,6 +39,7 @@ def replace_region(
         store_counts = _write_stores(engine, import_id, new_stores)
         if not store_counts:
             raise StoreImportError("the extract contains no stores.")
+        _update_planner_statistics(engine)
         _activate_import(engine, region, import_id)
     finally:
         with engine.begin() as connection:
@@ -88,6 +89,13 @@ def _write_stores(
     return store_counts
 
 
+def _update_planner_statistics(engine: Engine) -> None:
+    """Run ANALYZE on PostgreSQL, which plans slow lookups until it has seen the new rows."""
+    if engine.dialect.name == "postgresql":
+        with engine.begin() as connection:
+            connection.execute(text("ANALYZE (SKIP_LOCKED) stores"))
+
+
 def _activate_import(engine: Engine, region: str, import_id: int) -> None:
     with begin_maintenance(engine) as connection:
         if not _finish_loading(connection, import_id, ImportStatus.ACTIVE):
@@ -121,13 +129,18 @@ def _delete_retired_imports(engine: Engine, region: str) -> None:
 
 
 def _delete_import(engine: Engine, import_id: int) -> None:
-    batch_ids = select(stores.c.id).where(stores.c.import_id == import_id).limit(BATCH_SIZE)
-    while True:
-        with _begin_batch(engine) as connection:
-            result = connection.execute(delete(stores).where(stores.c.id.in_(batch_ids)))
-            if result.rowcount < BATCH_SIZE:
-                connection.execute(delete(store_imports).where(store_imports.c.id == import_id))
-                return
+    is_in_import = stores.c.import_id == import_id
+    with engine.connect() as connection:
+        first_id, last_id = connection.execute(
+            select(func.min(stores.c.id), func.max(stores.c.id)).where(is_in_import)
+        ).one()
+    if first_id is not None:
+        for start_id in range(first_id, last_id + 1, BATCH_SIZE):
+            is_in_batch = stores.c.id.between(start_id, start_id + BATCH_SIZE - 1)
+            with _begin_batch(engine) as connection:
+                connection.execute(delete(stores).where(is_in_import, is_in_batch))
+    with engine.begin() as connection:
+        connection.execute(delete(store_imports).where(store_imports.c.id == import_id))
 
 
 @contextmanager
