@@ -39,4 +39,5 @@ export const preloadDictionary = async (language: Language): Promise<void> => {
   for (const searchLanguage of getSearchOrder(language)) {
     await getLexiconBuild(searchLanguage).runInSlices();
   }
+  getDictionary(language);
 };

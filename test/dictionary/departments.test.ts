@@ -1,8 +1,12 @@
+import { getDictionary } from '../../src/dictionary';
 import { loadLanguage } from '../../src/dictionary/loadLanguage';
+import { categorizeItem } from '../../src/domain/categorization/categorizeItem';
 import { toLookupKey } from '../../src/domain/categorization/lookupWords';
 import { parseEntry } from '../../src/domain/categorization/parseEntry';
 import { LANGUAGES, type Language } from '../../src/domain/language';
+import { formatName } from '../../src/domain/parsing/formatName';
 import { normalizeName } from '../../src/domain/parsing/normalizeName';
+import { parseLine } from '../../src/domain/parsing/parseLine';
 
 const MIN_TERM_COUNTS = { en: 6000, es: 1500, de: 1500, fr: 1500 };
 
@@ -67,6 +71,28 @@ describe.each(LANGUAGES)('the %s departments', language => {
       .filter(name => !/^[\p{L}\d](?:[^,\p{So}]*[^,\s])?$/u.test(name));
 
     expect(malformedNames).toEqual([]);
+  });
+
+  test('have only terms that parse as one item without a quantity', () => {
+    const dictionary = getDictionary(language);
+    const alteredNames = getTerms(language)
+      .map(term => term.name)
+      .filter(
+        name => parseLine(name, dictionary).items[0]?.name !== formatName(name),
+      );
+
+    expect(alteredNames).toEqual([]);
+  });
+
+  test('have only terms that get the categories of their department', () => {
+    const dictionary = getDictionary(language);
+    const miscategorizedTerms = getTerms(language).filter(
+      ({ name, categories }) =>
+        [...categorizeItem(name, dictionary).categories].sort().join() !==
+        [...categories].sort().join(),
+    );
+
+    expect(miscategorizedTerms).toEqual([]);
   });
 
   test('use only single emoji from Unicode 12 or earlier', () => {

@@ -87,7 +87,8 @@ export const GRAMMAR: Grammar = {
     paste, platte, stange, scheiben, würfel, hilfe, hilfsmittel, elemente,
     vorrichtung, schutz`),
   descriptors: parseList(`
-    schwarz, weiß, grau, rot, blau, grün, gelb, groß, klein, mini, natur, holz,
-    metall, stahl, plastik, kunststoff, baumwolle, herren, damen, kinder`),
+    schwarz, weiß, grau, rot, blau, grün, gelb, groß, klein, mini, natur,
+    holz, metall, stahl, plastik, kunststoff, baumwolle, herren, damen,
+    kinder, trocken, flüssig, frisch, bio, elektrisch, tragbar`),
   commonWords: COMMON_WORDS,
 };

@@ -179,4 +179,8 @@ export const HOME: Department[] = [
       'Elektronik',
     ],
   },
+  {
+    categories: ['other'],
+    entries: ['Bänke', 'Audio', 'Video'],
+  },
 ];

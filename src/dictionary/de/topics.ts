@@ -28,4 +28,16 @@ export const TOPICS: Department[] = [
       'pneumatisch, Pneumatik, hydraulisch, Hydraulik, verzinkt, Industrie, Solar, Strom, Spannung, Schädling, Unkraut',
     ],
   },
+  {
+    categories: ['pharmacy'],
+    kind: 'topic',
+    entries: [
+      'Ovulation, Lichttherapie, Narben, Hallux, Prothesen, Inhalation, Stechhilfe, pränatal',
+    ],
+  },
+  {
+    categories: ['hardware'],
+    kind: 'topic',
+    entries: ['Treppen, Farb'],
+  },
 ];

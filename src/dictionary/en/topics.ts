@@ -52,4 +52,14 @@ export const TOPICS: Department[] = [
       'bridal, maternity clothes, plus size, petite, knitted, embroidered, upholstered, tufted, inflatable, collectible, educational, Montessori, preschool',
     ],
   },
+  {
+    categories: ['other'],
+    kind: 'topic',
+    entries: [
+      'unisex, boys, girls, juniors, casual, formal wear, slim fit, loose fit, relaxed fit, regular fit, classic fit, high waisted, hooded, button up, zip up, pleated, floral, striped, plaid, chiffon, satin, silk, cashmere, merino, suede, velvet, polyester, spandex, athletic, fashion, vintage, boho, cosplay wig',
+      'mid-century, farmhouse, ergonomic, reclining, living room, bedroom, dining room, home office, nursery, dorm',
+      'wireless, noise cancelling, noise canceling, 4K, 1080p, HD, 5G, unlocked, GB, RGB, Hz, streaming, smart home',
+      'learning, STEM toys, sensory, party favors, role play, remote controlled, for ages',
+    ],
+  },
 ];

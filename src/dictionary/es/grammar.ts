@@ -86,6 +86,7 @@ export const GRAMMAR: Grammar = {
   descriptors: parseList(`
     negro, negra, blanco, blanca, gris, rojo, roja, azul, verde, amarillo,
     grande, pequeño, pequeña, mediano, mini, natural, madera, metal, acero,
-    plástico, cristal, vidrio, algodón, hombre, mujer, niño, niña`),
+    plástico, cristal, vidrio, algodón, hombre, mujer, niño, niña, eléctrico,
+    eléctrica, fresco, fresca, ecológico`),
   commonWords: COMMON_WORDS,
 };

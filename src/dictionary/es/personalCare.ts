@@ -193,4 +193,12 @@ export const PERSONAL_CARE: Department[] = [
     categories: ['hardware', 'pharmacy'],
     entries: ['esmalte', 'acetona', 'pinzas', 'spray, aerosol'],
   },
+  // Eyewear
+  {
+    categories: ['pharmacy'],
+    entries: [
+      'gafas graduadas, lentes graduados',
+      'bolsa de hielo reutilizable',
+    ],
+  },
 ];

@@ -177,7 +177,7 @@ export const BUILDING: Department[] = [
       'essence',
       'stuc',
       'coulis de carrelage',
-      'marches, contremarches',
+      "marches d'escalier, contremarches",
       'bloc',
       'calicot',
       'tablette en bois',

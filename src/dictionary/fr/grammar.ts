@@ -86,6 +86,7 @@ export const GRAMMAR: Grammar = {
   descriptors: parseList(`
     noir, noire, blanc, blanche, gris, rouge, bleu, vert, verte, jaune, grand,
     grande, petit, petite, gros, grosse, mini, nature, bois, métal, acier,
-    plastique, verre, coton, homme, femme, enfant`),
+    plastique, verre, coton, homme, femme, enfant, électrique, frais, fraîche,
+    bio`),
   commonWords: COMMON_WORDS,
 };

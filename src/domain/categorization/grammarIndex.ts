@@ -12,12 +12,14 @@ export interface GrammarIndex {
   /** Words that are left out of a stem key: articles, "of", "and". */
   functionWords: Set<string>;
   prepositions: Set<string>;
+  numberWords: Set<string>;
+  sizeUnits: Set<string>;
   shoppingVerbs: Set<string>;
   choreVerbs: Set<string>;
   errandVerbs: Map<string, IndexedRule>;
   decidingModifiers: Map<string, IndexedRule>;
-  /** Generic nouns and descriptors: words that defer to any product. */
-  weakWords: Set<string>;
+  genericNouns: Set<string>;
+  descriptors: Set<string>;
   /** Every word of the grammar, and the stems of its common words. */
   knownWords: Set<string>;
 }
@@ -46,11 +48,14 @@ export const buildGrammarIndex = (grammar: Grammar): GrammarIndex => {
       CONJUNCTION,
     ),
     prepositions: toKeySet(prepositions),
+    numberWords: toKeySet(grammar.numberWords),
+    sizeUnits: toKeySet(grammar.sizeUnits),
     shoppingVerbs: toKeySet(grammar.shoppingVerbs),
     choreVerbs: toKeySet(grammar.choreVerbs),
     errandVerbs: toRuleMap(grammar.errandVerbs),
     decidingModifiers: toRuleMap(grammar.decidingModifiers),
-    weakWords: toKeySet(grammar.genericNouns, grammar.descriptors),
+    genericNouns: toKeySet(grammar.genericNouns),
+    descriptors: toKeySet(grammar.descriptors),
   };
   const commonWords = toLookupWords(grammar.commonWords.join(' '));
   const knownWords = new Set([

@@ -54,3 +54,7 @@ export const toLookupKey = (text: string): string =>
 /** Returns the form that suggestions match by prefix. */
 export const toSearchText = (text: string): string =>
   toSurfaceWords(text).join(' ');
+
+/** Checks whether `query` starts at a word of `searchText`; both are search texts. */
+export const hasWordPrefix = (searchText: string, query: string): boolean =>
+  searchText.startsWith(query) || searchText.includes(` ${query}`);

@@ -10,12 +10,8 @@ import { matchDecidingModifier, matchNounPhrase } from './matchNounPhrase';
 import { findEntry, joinWords, segmentPhrases } from './segmentPhrases';
 import { splitClauses } from './splitClauses';
 import { splitCompound } from './splitCompound';
-import {
-  isKnownToken,
-  splitClauseWords,
-  type Token,
-  toToken,
-} from './tokenizeName';
+import { splitClauseWords, type Token, toToken } from './tokenizeName';
+import { isWeakPhrase } from './weighPhrases';
 
 /** A name as tokenized for one language. */
 interface Reading {
@@ -23,7 +19,14 @@ interface Reading {
   tokens: Token[];
 }
 
+interface RefinedReading extends Reading {
+  /** The number of letters that the language accounts for. */
+  coverage: number;
+}
+
 const NO_STORE: DictionaryMatch = { categories: ['other'] };
+// A language that knows a word as typed outranks one that has to correct it.
+const CORRECTED_COVERAGE_FACTOR = 0.5;
 
 const matchExactTerm = (readings: Reading[]): DictionaryMatch | undefined =>
   readings
@@ -33,46 +36,54 @@ const matchExactTerm = (readings: Reading[]): DictionaryMatch | undefined =>
 /** Returns the word count of the longest term in `tokens` that names a product. */
 const measureLongestTerm = (tokens: Token[], lexicon: Lexicon): number =>
   segmentPhrases(tokens, lexicon)
-    .filter(
-      phrase =>
-        phrase.entry &&
-        !lexicon.grammarIndex.weakWords.has(joinWords(phrase.tokens)),
-    )
+    .filter(phrase => phrase.entry && !isWeakPhrase(phrase, lexicon))
     .reduce((longest, phrase) => Math.max(longest, phrase.tokens.length), 0);
 
+/** Counts the letters of function words, verbs and product words, but no units. */
 const countKnownLetters = (tokens: Token[], lexicon: Lexicon): number =>
   tokens
-    .filter(token => isKnownToken(token, lexicon))
+    .filter(
+      token =>
+        token.stem === '' ||
+        lexicon.grammarIndex.shoppingVerbs.has(token.word) ||
+        (lexicon.wordStatistics.usageByStem.has(token.stem) &&
+          !lexicon.grammarIndex.descriptors.has(token.word)),
+    )
     .reduce((sum, token) => sum + token.surfaceWord.length, 0);
 
-/**
- * Splits compounds and corrects typos. A correction is used only when the name
- * as typed has no term, or when it completes a longer term.
- */
+/** A correction counts when the name has no term, or when it completes a longer one. */
+const isBetterCorrection = (
+  correctedTokens: Token[],
+  typedTokens: Token[],
+  lexicon: Lexicon,
+): boolean =>
+  findEntry(correctedTokens, lexicon) !== undefined ||
+  measureLongestTerm(correctedTokens, lexicon) >
+    measureLongestTerm(typedTokens, lexicon);
+
+/** Splits compounds and corrects typos. */
 const refineReading = (
   { tokens, lexicon }: Reading,
   dictionary: Dictionary,
-): Reading & { coverage: number } => {
+): RefinedReading => {
   const typedTokens = lexicon.grammar.hasClosedCompounds
     ? tokens.flatMap(token => splitCompound(token, lexicon))
     : tokens;
   const coverage = countKnownLetters(typedTokens, lexicon);
   const correctedTokens = correctTypos(tokens, lexicon, dictionary.lexicons);
-  const isCorrectionBetter =
-    correctedTokens &&
-    (findEntry(correctedTokens, lexicon) ||
-      measureLongestTerm(correctedTokens, lexicon) >
-        measureLongestTerm(typedTokens, lexicon));
-  return isCorrectionBetter
-    ? {
-        lexicon,
-        tokens: correctedTokens,
-        coverage: Math.max(
-          coverage,
-          countKnownLetters(correctedTokens, lexicon) / 2,
-        ),
-      }
-    : { lexicon, tokens: typedTokens, coverage };
+  if (
+    !correctedTokens ||
+    !isBetterCorrection(correctedTokens, typedTokens, lexicon)
+  ) {
+    return { lexicon, tokens: typedTokens, coverage };
+  }
+  const correctedCoverage =
+    CORRECTED_COVERAGE_FACTOR * countKnownLetters(correctedTokens, lexicon);
+  return {
+    lexicon,
+    tokens: correctedTokens,
+    coverage: Math.max(coverage, correctedCoverage),
+  };
 };
 
 /** A chore buys nothing, but it can be an errand: "cancel credit card". */
@@ -86,16 +97,12 @@ const matchReading = (reading: Reading): DictionaryMatch | undefined => {
   const clauses = splitClauses(phrases, lexicon);
   const match =
     findEntry(tokens, lexicon) ??
-    matchStoreName(phrases) ??
     matchErrandVerb(tokens, lexicon) ??
+    matchStoreName(phrases) ??
     matchDecidingModifier(clauses, lexicon) ??
     matchNounPhrase(clauses, lexicon);
-  return match &&
-    isProduct(match) &&
-    tokens.length > 1 &&
-    hasChoreVerb(tokens, lexicon)
-    ? NO_STORE
-    : match;
+  const isChore = tokens.length > 1 && hasChoreVerb(tokens, lexicon);
+  return isChore && match && isProduct(match) ? NO_STORE : match;
 };
 
 /**

@@ -5,7 +5,6 @@ import { joinWords, type Phrase } from './segmentPhrases';
 import {
   isFood,
   isProductTitle,
-  isWeakPhrase,
   type WeightedPhrase,
   weighPhrases,
 } from './weighPhrases';
@@ -13,6 +12,8 @@ import {
 // A name without any term is categorized only on clear evidence from its words.
 const MIN_USAGE_SCORE = 0.65;
 const MIN_SINGLE_WORD_USAGE_SCORE = 1;
+// The share of the terms with one head noun that makes a category plausible.
+const MIN_AMBIGUOUS_SHARE = 0.25;
 // A second store is added when its score is within this distance of the best.
 const MAX_TIE_DISTANCE = 0.7;
 
@@ -42,36 +43,53 @@ export const matchDecidingModifier = (
   return rule && { categories: rule.categories };
 };
 
-/**
- * Matches the longest term in head position, unless the dictionary uses the
- * same word in `bestCategory` too, as it does "glue" in "lash glue".
- */
+/** Checks whether many terms of `category` share this head, as "lash glue" does. */
+const isAmbiguousHead = (
+  { tokens }: Phrase,
+  category: Category,
+  lexicon: Lexicon,
+): boolean => {
+  const counts =
+    tokens.length === 1
+      ? lexicon.wordStatistics.usageByStem.get(tokens[0]?.stem ?? '')?.asHead
+      : undefined;
+  return (
+    counts !== undefined &&
+    counts[category] / counts.total >= MIN_AMBIGUOUS_SHARE
+  );
+};
+
+/** Checks for a modifier that is itself a non-food term of the store `category`. */
+const hasProductModifier = (
+  phrases: WeightedPhrase[],
+  category: Category,
+): boolean =>
+  category !== 'other' &&
+  phrases.some(
+    ({ phrase, role }) =>
+      role === 'modifier' &&
+      !isFood(phrase) &&
+      phrase.entry?.categories.includes(category),
+  );
+
+/** Matches the longest term in head position, unless its modifiers overrule it. */
 const matchHeadTerm = (
-  clauses: Phrase[][],
+  phrases: WeightedPhrase[],
   bestCategory: Category,
   lexicon: Lexicon,
 ): DictionaryMatch | undefined => {
-  const head = clauses[0]?.[0];
-  if (
-    !head?.entry ||
-    head.entry.categories.includes('other') ||
-    isWeakPhrase(head, lexicon) ||
-    isProductTitle(clauses, lexicon)
-  ) {
+  const head = phrases.find(({ role }) => role === 'head')?.phrase;
+  if (!head?.entry || head.entry.categories.includes(bestCategory)) {
+    return head?.entry;
+  }
+  if (isAmbiguousHead(head, bestCategory, lexicon)) {
     return undefined;
   }
-  const usage =
-    head.tokens.length === 1
-      ? lexicon.wordStatistics.usageByStem.get(head.tokens[0]?.stem ?? '')
-      : undefined;
-  if (
-    usage &&
-    usage.asHead[bestCategory] + usage.asModifier[bestCategory] > 0
-  ) {
-    return undefined;
+  if (!hasProductModifier(phrases, bestCategory)) {
+    return head.entry;
   }
-  return isFood(head) || bestCategory === 'other'
-    ? head.entry
+  return head.entry.categories.includes('other')
+    ? undefined
     : addCategories(head.entry, [bestCategory]);
 };
 
@@ -81,6 +99,14 @@ const getInnerTerms = (phrases: WeightedPhrase[]): DictionaryEntry[] =>
     .filter(({ role }) => role !== 'weak')
     .sort((a, b) => b.weight - a.weight)
     .flatMap(({ phrase }) => phrase.entry ?? []);
+
+/** Matches a generic noun when no other word is known: "zorbplex bags". */
+const matchWeakTerm = (
+  phrases: WeightedPhrase[],
+  category: Category,
+): DictionaryEntry | undefined =>
+  phrases.find(({ phrase }) => phrase.entry?.categories.includes(category))
+    ?.phrase.entry;
 
 /** Returns the best category, and the second when both are stores and close. */
 const selectCategories = (
@@ -103,7 +129,9 @@ export const matchNounPhrase = (
   if (!best || !second) {
     return undefined;
   }
-  const headTerm = matchHeadTerm(clauses, best.category, lexicon);
+  const headTerm = isProductTitle(clauses, lexicon)
+    ? undefined
+    : matchHeadTerm(phrases, best.category, lexicon);
   if (headTerm) {
     return headTerm;
   }
@@ -117,11 +145,8 @@ export const matchNounPhrase = (
   }
   const minScore =
     phrases.length > 1 ? MIN_USAGE_SCORE : MIN_SINGLE_WORD_USAGE_SCORE;
-  if (innerTerms.length > 0 || best.score >= minScore) {
+  if (best.score >= minScore) {
     return { categories };
   }
-  // Only weak words remain, such as "bags" in "zorbplex bags".
-  return phrases.find(({ phrase }) =>
-    phrase.entry?.categories.includes(best.category),
-  )?.phrase.entry;
+  return innerTerms[0] ?? matchWeakTerm(phrases, best.category);
 };

@@ -17,7 +17,7 @@ const PROBABILITY_FLOOR = 0.05;
 // The weight of a word's usage in the role that it does not have in this name.
 const OTHER_ROLE_WEIGHT = 0.3;
 // The share of a word's own entry in its estimate; its usage has the rest.
-const ENTRY_SHARES = { head: 0.5, modifier: 0.3, weak: 0.3 };
+const ENTRY_SHARE = 0.5;
 // Pseudo-counts at `PRIOR`: an estimate from few terms stays near it.
 const USAGE_SMOOTHING = 1;
 const RELATED_USAGE_SMOOTHING = 2;
@@ -55,7 +55,7 @@ const createEstimator = (
     role === 'modifier'
       ? asModifier[key] + OTHER_ROLE_WEIGHT * asHead[key]
       : asHead[key] + OTHER_ROLE_WEIGHT * asModifier[key];
-  const entryShare = entry ? ENTRY_SHARES[role] : 0;
+  const entryShare = entry ? ENTRY_SHARE : 0;
   return category =>
     entryShare * isListed(category) +
     (1 - entryShare) *

@@ -3,37 +3,49 @@ import { joinWords, type Phrase } from './segmentPhrases';
 import { CLAUSE_BREAK } from './tokenizeName';
 
 const STARTS_WITH_DIGIT = /^\d/;
-const HAS_TWO_LETTERS = /[a-z][a-z\d]/;
+const WORD = /[a-z][a-z\d]/;
+const MAX_UNIT_SYMBOL_LENGTH = 2;
 
-/** Checks for a function word, a size, a verb or a symbol: none names a product. */
-const isFiller = ({ tokens, entry }: Phrase, lexicon: Lexicon): boolean => {
-  const key = joinWords(tokens);
-  if (tokens.length > 1) {
+const isNumber = (phrase: Phrase | undefined): boolean =>
+  STARTS_WITH_DIGIT.test(phrase?.tokens[0]?.word ?? '') && !phrase?.entry;
+
+/** Checks for the unit of a size: "12 in", "500 ml". */
+const isUnit = (
+  key: string,
+  previousPhrase: Phrase | undefined,
+  lexicon: Lexicon,
+): boolean =>
+  isNumber(previousPhrase) &&
+  (key.length <= MAX_UNIT_SYMBOL_LENGTH ||
+    lexicon.grammarIndex.sizeUnits.has(key));
+
+/** Checks for a function word, a number, a verb or a symbol: none names a product. */
+const isFiller = (phrase: Phrase, lexicon: Lexicon): boolean => {
+  const [token, secondToken] = phrase.tokens;
+  if (!token || secondToken) {
     return false;
   }
+  const { numberWords, shoppingVerbs } = lexicon.grammarIndex;
   return (
-    tokens[0]?.stem === '' ||
-    !HAS_TWO_LETTERS.test(key) ||
-    lexicon.grammarIndex.shoppingVerbs.has(key) ||
-    (!entry && STARTS_WITH_DIGIT.test(key))
+    token.stem === '' ||
+    !WORD.test(token.word) ||
+    isNumber(phrase) ||
+    numberWords.has(token.word) ||
+    shoppingVerbs.has(token.word)
   );
 };
 
 const isClauseBoundary = (
-  phrase: Phrase,
+  key: string,
   previousPhrase: Phrase | undefined,
-  lexicon: Lexicon,
-): boolean => {
-  const key = joinWords(phrase.tokens);
-  // After a number, "in" and "w" are units: "12 in pipe".
-  const isUnit =
-    STARTS_WITH_DIGIT.test(joinWords(previousPhrase?.tokens ?? [])) &&
-    lexicon.grammar.sizeUnits.includes(key);
-  return (
-    key === CLAUSE_BREAK ||
-    (lexicon.grammarIndex.prepositions.has(key) && !isUnit)
-  );
-};
+  { grammarIndex }: Lexicon,
+): boolean =>
+  key === CLAUSE_BREAK ||
+  (grammarIndex.prepositions.has(key) &&
+    // The "in" of "plug-in camera" belongs to a descriptor.
+    !grammarIndex.descriptors.has(
+      joinWords(previousPhrase?.tokens ?? []) + key,
+    ));
 
 /**
  * Splits at prepositions and punctuation, and drops fillers. Each clause lists
@@ -45,7 +57,12 @@ export const splitClauses = (
 ): Phrase[][] => {
   const clauses: Phrase[][] = [[]];
   phrases.forEach((phrase, index) => {
-    if (isClauseBoundary(phrase, phrases[index - 1], lexicon)) {
+    const key = joinWords(phrase.tokens);
+    const previousPhrase = phrases[index - 1];
+    if (key !== CLAUSE_BREAK && isUnit(key, previousPhrase, lexicon)) {
+      return;
+    }
+    if (isClauseBoundary(key, previousPhrase, lexicon)) {
       clauses.push([]);
     } else if (!isFiller(phrase, lexicon)) {
       clauses[clauses.length - 1]?.push(phrase);

@@ -3,8 +3,9 @@ import { isKnownToken, type Token, toToken } from './tokenizeName';
 
 const MIN_MODIFIER_LENGTH = 3;
 const MIN_HEAD_LENGTH = 2;
-// A shorter known part is accepted only when the other part is known too.
-const MIN_UNVERIFIED_PART_LENGTH = 5;
+// A known part shorter than this can be a coincidence, as "Ei" is in "Brei".
+const MIN_RELIABLE_LENGTH = 5;
+const MIN_FALLBACK_LENGTH = 4;
 const MAX_COMPOUND_LENGTH = 40;
 
 interface Split {
@@ -12,15 +13,10 @@ interface Split {
   head: Token;
 }
 
-const isKnownPart = (token: Token, lexicon: Lexicon): boolean =>
-  token.stem !== '' && isKnownToken(token, lexicon);
-
-const isUnverifiedPart = (
-  token: Token,
-  lexicon: Lexicon,
-  minLength: number,
-): boolean =>
-  token.surfaceWord.length >= minLength && isKnownPart(token, lexicon);
+const isKnownPart = (token: Token, lexicon: Lexicon, minLength = 0): boolean =>
+  token.surfaceWord.length >= minLength &&
+  token.stem !== '' &&
+  isKnownToken(token, lexicon);
 
 /** Returns every way to split the word in two, the longest head first. */
 const getSplits = (surfaceWord: string, lexicon: Lexicon): Split[] => {
@@ -53,17 +49,18 @@ export const splitCompound = (token: Token, lexicon: Lexicon): Token[] => {
   const split =
     splits.find(
       ({ modifier, head }) =>
-        isUnverifiedPart(head, lexicon, MIN_UNVERIFIED_PART_LENGTH) ||
+        isKnownPart(head, lexicon, MIN_RELIABLE_LENGTH) ||
         (isKnownPart(head, lexicon) && isKnownPart(modifier, lexicon)),
     ) ??
-    splits.find(
-      ({ head }) => isUnverifiedPart(head, lexicon, 4) && head.stem.length >= 4,
+    splits.find(({ head }) =>
+      isKnownPart(head, lexicon, MIN_FALLBACK_LENGTH),
     ) ??
     splits
       .reverse()
       .find(
         ({ modifier, head }) =>
-          head.surfaceWord.length > 2 && isUnverifiedPart(modifier, lexicon, 4),
+          head.surfaceWord.length > MIN_HEAD_LENGTH &&
+          isKnownPart(modifier, lexicon, MIN_FALLBACK_LENGTH),
       );
   return split
     ? [

@@ -3,11 +3,20 @@ import {
   matchLeadingQuantity,
 } from '../parsing/extractQuantity';
 import { formatName } from '../parsing/formatName';
-import { MAX_INPUT_LENGTH, MAX_NAME_LENGTH } from '../parsing/limits';
+import {
+  MAX_INPUT_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_QUANTITY_LENGTH,
+} from '../parsing/limits';
 import { normalizeName } from '../parsing/normalizeName';
-import { findLastPartIndex } from '../parsing/splitLine';
+import { findLastPartIndex, getLastSegment } from '../parsing/splitLine';
 import type { Dictionary } from './dictionary';
-import { toSearchText } from './lookupWords';
+import {
+  CONJUNCTION,
+  hasWordPrefix,
+  toLookupWords,
+  toSearchText,
+} from './lookupWords';
 import { findSuggestions } from './suggestionIndex';
 
 export interface Suggestion {
@@ -26,13 +35,6 @@ export interface SuggestionOptions {
   excludedNormNames: ReadonlySet<string>;
   limit: number;
 }
-
-const WORD_START = /(?<=^|[\s,;、，；،؛'’\-*•])[^\s,;、，；،؛\-*•]/g;
-const TRAILING_QUANTITY = /\s+(?:[x×] ?|\()?\d[^,;\n]*$/i;
-const LAST_WORD = /[\p{L}\p{M}]*$/u;
-
-const hasWordPrefix = (searchText: string, query: string): boolean =>
-  searchText.startsWith(query) || searchText.includes(` ${query}`);
 
 function* findRecentItems(
   query: string,
@@ -90,22 +92,49 @@ export const suggestNames = (
   return [...suggestions.values()];
 };
 
-/** Returns the index of the longest suffix of `text` that the name completes. */
-const findTypedNameIndex = (
+const WORD_START = /(?<=^|[ '’\-*•])[^ \-*•]/g;
+const TRAILING_QUANTITY = / (?:[x×] ?|\()?\d.*$/i;
+const LAST_WORD = /[\p{L}\p{M}]*$/u;
+
+/** Checks whether `typedText` is the start of the name or of one of its words. */
+const completesTo = (typedText: string, suggestionName: string): boolean => {
+  const [firstWord] = toLookupWords(typedText);
+  // In "milk and ch", "and" separates items even if the name has an "and" too.
+  const startsWithSeparator =
+    firstWord === CONJUNCTION && typedText.includes(' ');
+  return (
+    firstWord !== undefined &&
+    !startsWithSeparator &&
+    hasWordPrefix(toSearchText(suggestionName), toSearchText(typedText))
+  );
+};
+
+/** Replaces the longest ending of `text` that completes to the name, if any. */
+const replaceTypedName = (
   text: string,
   suggestionName: string,
-): number | undefined => {
-  const searchText = toSearchText(suggestionName);
-  return Array.from(text.matchAll(WORD_START), match => match.index)
-    .filter(index => text.length - index <= MAX_NAME_LENGTH)
-    .find(index => {
-      const query = toSearchText(text.slice(index));
-      return (
-        query !== '' &&
-        !/[,;\n、，；،؛]/.test(text.slice(index)) &&
-        hasWordPrefix(searchText, query)
-      );
-    });
+): string | undefined => {
+  const nameIndex = Array.from(
+    text.matchAll(WORD_START),
+    match => match.index,
+  ).find(index => completesTo(text.slice(index), suggestionName));
+  return nameIndex === undefined
+    ? undefined
+    : text.slice(0, nameIndex) + suggestionName;
+};
+
+const completeSegment = (segment: string, suggestionName: string): string => {
+  const [quantity = ''] = TRAILING_QUANTITY.exec(segment) ?? [];
+  const completedName = replaceTypedName(
+    segment.slice(0, segment.length - quantity.length),
+    suggestionName,
+  );
+  return (
+    replaceTypedName(segment, suggestionName) ??
+    (completedName
+      ? completedName + quantity
+      : segment.replace(LAST_WORD, '') + suggestionName)
+  );
 };
 
 /** Replaces the name being typed, and keeps earlier parts and the quantity. */
@@ -113,13 +142,11 @@ export const applySuggestion = (
   text: string,
   suggestionName: string,
 ): string => {
-  const [trailingQuantity = ''] = TRAILING_QUANTITY.exec(text) ?? [];
-  for (const suffix of ['', trailingQuantity]) {
-    const head = text.slice(0, text.length - suffix.length);
-    const index = findTypedNameIndex(head, suggestionName);
-    if (index !== undefined) {
-      return head.slice(0, index) + suggestionName + suffix;
-    }
-  }
-  return text.replace(LAST_WORD, '') + suggestionName;
+  const segment = getLastSegment(text).slice(
+    -(MAX_NAME_LENGTH + MAX_QUANTITY_LENGTH),
+  );
+  return (
+    text.slice(0, text.length - segment.length) +
+    completeSegment(segment, suggestionName)
+  );
 };

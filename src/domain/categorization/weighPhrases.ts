@@ -4,30 +4,30 @@ import { joinWords, type Phrase } from './segmentPhrases';
 /** A phrase of a name, with its share in the vote for a category. */
 export interface WeightedPhrase {
   phrase: Phrase;
+  /** A weak phrase is a descriptor, or a generic noun in place of the head. */
   role: 'head' | 'modifier' | 'weak';
   weight: number;
 }
 
-export const WEIGHTS = {
-  head: 1,
-  modifier: 0.9,
-  /** Generic nouns and descriptors. */
-  weak: 0.45,
-  /** A brand in a product title, wherever it stands. */
-  brand: 1.1,
-  /** Factor for a food, which is often only a flavour or a scent. */
-  food: 0.55,
-  /** Factor for a term of several words. */
-  multiword: 1.2,
-  /** Factor for a phrase after a preposition. */
-  laterClause: 0.65,
-};
-
+const ROLE_WEIGHTS = { head: 1, modifier: 0.95, weak: 0.45 };
+// In a product title, a brand is the best evidence wherever it stands.
+const TITLE_BRAND_WEIGHT = 1.6;
+// The dictionary has few `other` terms, so in a title each one says more.
+const TITLE_OTHER_FACTOR = 1.3;
+// A food that is not the head is often only a flavour or a scent.
+const FOOD_FACTOR = 0.6;
+const MULTIWORD_FACTOR = 1.2;
+const LATER_CLAUSE_FACTOR = 0.65;
 // From this length a name is a product title, whose last word is often no head.
 const MIN_TITLE_WORDS = 4;
 
+const isDescriptor = (phrase: Phrase, lexicon: Lexicon): boolean =>
+  lexicon.grammarIndex.descriptors.has(joinWords(phrase.tokens));
+
+/** Checks for a phrase that is not the head while another phrase can be. */
 export const isWeakPhrase = (phrase: Phrase, lexicon: Lexicon): boolean =>
-  lexicon.grammarIndex.weakWords.has(joinWords(phrase.tokens));
+  isDescriptor(phrase, lexicon) ||
+  lexicon.grammarIndex.genericNouns.has(joinWords(phrase.tokens));
 
 export const isBrand = (phrase: Phrase, lexicon: Lexicon): boolean =>
   lexicon.brandKeys.has(joinWords(phrase.tokens));
@@ -42,39 +42,56 @@ export const isProductTitle = (
   lexicon.grammar.headPosition === 'last' &&
   mainClause.flatMap(phrase => phrase.tokens).length >= MIN_TITLE_WORDS;
 
-/** Assigns roles and weights. The head is the first phrase that is not weak. */
+/** Finds the first phrase that is not weak, or a material used as a noun. */
+const findHead = (
+  clauses: Phrase[][],
+  lexicon: Lexicon,
+): Phrase | undefined => {
+  const [mainClause = []] = clauses;
+  const [firstPhrase] = mainClause;
+  // As in "wood for the table" and "madera tratada".
+  const isMaterialNoun =
+    firstPhrase?.entry &&
+    isDescriptor(firstPhrase, lexicon) &&
+    (lexicon.grammar.headPosition === 'first' ||
+      mainClause.every(phrase => isWeakPhrase(phrase, lexicon)));
+  return isMaterialNoun
+    ? firstPhrase
+    : clauses.flat().find(phrase => !isWeakPhrase(phrase, lexicon));
+};
+
+/** Assigns a role and a weight to each phrase of the clauses. */
 export const weighPhrases = (
   clauses: Phrase[][],
   lexicon: Lexicon,
 ): WeightedPhrase[] => {
   const phrases = clauses.flat();
-  const head = phrases.find(phrase => !isWeakPhrase(phrase, lexicon));
+  const head = findHead(clauses, lexicon);
+  const headIndex = head ? phrases.indexOf(head) : phrases.length;
   const isTitle = isProductTitle(clauses, lexicon);
 
-  const getWeight = (phrase: Phrase): number => {
+  return phrases.map((phrase, index) => {
+    const isHead = index === headIndex;
+    if (index < headIndex || (!isHead && isDescriptor(phrase, lexicon))) {
+      return { phrase, role: 'weak', weight: ROLE_WEIGHTS.weak };
+    }
+    const role = isHead ? 'head' : 'modifier';
     if (isTitle && isBrand(phrase, lexicon)) {
-      return WEIGHTS.brand;
+      return { phrase, role, weight: TITLE_BRAND_WEIGHT };
     }
-    const foodFactor = isFood(phrase) ? WEIGHTS.food : 1;
-    if (phrase === head) {
-      return WEIGHTS.head * (isTitle ? foodFactor : 1);
+    let weight = ROLE_WEIGHTS[role];
+    if (isFood(phrase) && (isTitle || !isHead)) {
+      weight *= FOOD_FACTOR;
     }
-    return (
-      WEIGHTS.modifier *
-      foodFactor *
-      (clauses[0]?.includes(phrase) ? 1 : WEIGHTS.laterClause)
-    );
-  };
-
-  return phrases.map(phrase =>
-    isWeakPhrase(phrase, lexicon)
-      ? { phrase, role: 'weak', weight: WEIGHTS.weak }
-      : {
-          phrase,
-          role: phrase === head ? 'head' : 'modifier',
-          weight:
-            getWeight(phrase) *
-            (phrase.tokens.length > 1 ? WEIGHTS.multiword : 1),
-        },
-  );
+    if (isTitle && phrase.entry?.categories.includes('other')) {
+      weight *= TITLE_OTHER_FACTOR;
+    }
+    if (phrase.tokens.length > 1) {
+      weight *= MULTIWORD_FACTOR;
+    }
+    if (!isHead && !clauses[0]?.includes(phrase)) {
+      weight *= LATER_CLAUSE_FACTOR;
+    }
+    return { phrase, role, weight };
+  });
 };

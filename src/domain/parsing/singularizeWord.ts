@@ -7,7 +7,7 @@ const toWordSet = (words: string): Set<string> =>
 /** Words of any language that look plural but are not the plural of their stem. */
 const INVARIANT_WORDS = toWordSet(`
   bitters canvas christmas diabetes gas greens grits herpes jeans lens molasses
-  news pants pliers rabies scissors series shorts species tennis tights tongs
+  news pants pliers rabies scabies scissors series shorts species tennis tights tongs
   ananas anis eis glas gips gras kürbis keks lachs mais pils reis wachs
   anís arnés dos gris mes res seis tos tres
   anchois bas bois brebis cassis fois frais gras maïs mois os pastis pates pâtes
@@ -16,23 +16,24 @@ const INVARIANT_WORDS = toWordSet(`
 
 /** Singulars whose plural is a plain "s" although a suffix rule would match it. */
 const REGULAR_SINGULARS = toWordSet(`
-  beanie birdie blondie bootie bowtie brie brownie budgie calorie cookie cutie
-  die freebie goodie hoagie hoodie krispie lingerie movie necktie onesie pastie
-  pie potpie quickie scrunchie selfie sharpie smartie smoothie sweetie tie
-  twinkie veggie wheatie ziptie zombie
-  bougie boulangerie charcuterie confiserie pâtisserie pharmacie poulie scie
-  sucrerie toupie viennoiserie
-  ache backache brioche cloche fiche ganache headache mustache niche quiche
-  toothache
-  affiche attache bâche bêche blanche bouche branche broche bûche cartouche
-  ceviche coche douche enchufe estuche fraîche fraiche leche mâche manche mèche
-  mouche parche pêche peche peluche pioche pistache planche poche sacoche sèche
-  tache torche tranche
-  aloe canoe hoe horseshoe oboe roe shoe sloe snowshoe toe
-  brosse caisse crevasse gousse housse mousse pamplemousse pousse saucisse tasse
-  trousse
-  axe pickaxe
-  bijou caillou chou clou écrou emu haiku menu tiramisu tofu tutu yuzu
+  baggie beanie birdie blondie bootie bowtie brie brownie budgie calorie cookie
+  cutie die footie freebie goodie hoagie hoodie krispie movie necktie nightie
+  onesie pastie pie plushie potpie rotisserie scrunchie selfie sharpie slushie
+  smartie smokie smoothie spoolie sweetie talkie tie toastie twinkie veggie
+  wheatie ziptie zombie allergie bougie charcuterie confiserie pâtisserie
+  poulie scie sucrerie toupie viennoiserie
+  ache brioche cloche ganache gouache headache huarache kolache mustache niche
+  quiche affiche attache bâche bêche blanche bouche branche broche bûche cache
+  cartouche ceviche chiche chuche coche douche estuche fiche flèche fourche
+  fraîche fraiche hache leche mâche manche marche mèche miche mouche parche
+  pêche peche peluche pioche pistache planche poche ponche quetsche remache
+  sacoche sèche seiche tache torche tranche
+  aloe canoe hoe horseshoe joe oboe overshoe roe shoe sloe snowshoe toe
+  basse brosse caisse compresse cosse coulisse cuisse écrevisse épaisse fausse
+  fougasse gousse housse laisse mousse pamplemousse pousse réglisse saucisse
+  suisse tasse trousse axe pickaxe
+  bijou cajou chouchou clou doudou écrou haiku menu pneu sudoku tiramisu tissu
+  tofu tutu verrou yuzu
 `);
 
 /** Everyday plurals that no language-independent suffix rule covers. */
@@ -45,6 +46,7 @@ const IRREGULAR_SINGULARS = new Map(
     chiles: 'chile',
     chilies: 'chili',
     chillies: 'chilli',
+    blintzes: 'blintz',
     feet: 'foot',
     gases: 'gas',
     lenses: 'lens',
@@ -73,7 +75,7 @@ const IRREGULAR_SINGULARS = new Map(
     yogures: 'yogur',
     äpfel: 'apfel',
     bananen: 'banane',
-    batterien: 'batterie',
+    batterien: 'battery',
     birnen: 'birne',
     briefmarken: 'briefmarke',
     brote: 'brot',
@@ -88,17 +90,21 @@ const IRREGULAR_SINGULARS = new Map(
     tomaten: 'tomate',
     zitronen: 'zitrone',
     zwiebeln: 'zwiebel',
+    bijoux: 'bijou',
     bocaux: 'bocal',
     choux: 'chou',
     journaux: 'journal',
     tuyaux: 'tuyau',
+    // French singulars follow their plurals, which the rules read as English.
+    batterie: 'battery',
+    couche: 'couch',
   }),
 );
 
 /** Pairs of plural suffix and replacement. The first match applies. */
 const SUFFIX_RULES: [RegExp, string][] = [
   [/(ss|us)$/, '$1'],
-  [/ies$/, 'y'],
+  [/([^aou]|qu)ies$/, '$1y'],
   [/(ch|sh|ss|x|o)es$/, '$1'],
   [/(kni|wi)ves$/, '$1fe'],
   [/(cal|hal|shel|lea|loa|scar|hoo)ves$/, '$1f'],

@@ -102,3 +102,7 @@ export const findLastPartIndex = (
   const lastPart = lastLine.slice(start).trimStart().replace(LIST_MARKERS, '');
   return text.length - lastPart.length;
 };
+
+/** Returns the text after the last line break or separator character. */
+export const getLastSegment = (text: string): string =>
+  text.split(LINE_BREAK).pop()?.split(SEPARATOR).pop() ?? '';

@@ -50,6 +50,8 @@ test.each([
   ['pomme de terre', 'pommes de terre'],
   ['poireau', 'poireaux'],
   ['saucisse', 'saucisses'],
+  ['baie', 'baies'],
+  ['couche', 'couches'],
 ])('gives %s and its plural %s the same normName', (singular, plural) => {
   expect(normalizeName(plural)).toBe(normalizeName(singular));
 });
