@@ -14,6 +14,7 @@ import nativeWatchChannel from '../../specs/NativeWatchChannel';
 import type { AppServices } from '../core/appServices';
 import { createHttpClient } from '../core/httpClient';
 import { createPlaceFinder } from '../places/placeFinder.service';
+import type { StreamEvent, SyncKeyStore } from '../sync/sync.types';
 import { createSyncClient } from '../sync/syncClient.service';
 import { createBlockStoreKeyStore } from './blockStoreKeyStore';
 import { createCategorizer } from './categorizer.service';
@@ -35,6 +36,19 @@ const DEVELOPMENT_API_URLS = {
   android: 'http://10.0.2.2:8000',
 };
 
+/** iOS registers `CloudAccount`, and Android registers `BlockStore`. */
+const createSyncKeyStore = (): SyncKeyStore => {
+  if (cloudAccount) {
+    return createKeychainKeyStore(keychain, cloudAccount);
+  }
+  if (blockStore) {
+    return createBlockStoreKeyStore(keychain, blockStore);
+  }
+  throw new Error(
+    'Neither native module "CloudAccount" nor "BlockStore" is registered',
+  );
+};
+
 /** Connects each adapter to its native module. Only a development build can lack `apiUrl`. */
 export const createDeviceServices = (apiUrl?: string): AppServices => {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
@@ -54,18 +68,18 @@ export const createDeviceServices = (apiUrl?: string): AppServices => {
     }),
     placeFinder: createPlaceFinder(httpClient),
     categorizer: createCategorizer(languageModel),
-    syncClient: createSyncClient(httpClient, EventSource),
-    syncKeyStore:
-      platform === 'ios'
-        ? createKeychainKeyStore(keychain, cloudAccount)
-        : createBlockStoreKeyStore(keychain, blockStore),
+    syncClient: createSyncClient(httpClient, EventSource<StreamEvent>),
+    syncKeyStore: createSyncKeyStore(),
     watchChannel: createWatchChannel(nativeWatchChannel),
     haptics: createHaptics(hapticFeedback),
-    system: createSystemFeatures({
-      localize,
-      share: Share,
-      linking: Linking,
-      keepAwake,
-    }),
+    system: createSystemFeatures(
+      {
+        localize,
+        share: Share,
+        linking: Linking,
+        keepAwake,
+      },
+      lifecycle,
+    ),
   };
 };
