@@ -65,7 +65,7 @@
             android:taskAffinity=""
             android:theme="@android:style/Theme.NoDisplay" />
 
-        <!-- Google Play services binds this service, and the base class rejects every other caller. -->
+        <!-- Exported so that Google Play services can bind it. -->
         <service
             android:name=".watch.WatchListenerService"
             android:exported="true"
