@@ -2,7 +2,7 @@ import asyncio
 import threading
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import exc, select
 
 from hereabouts_server.sync.models import sync_lists
 from hereabouts_server.sync.push import create_list
@@ -53,6 +53,15 @@ async def test_each_write_gets_its_own_result(write_queue):
 async def test_failed_write_is_rolled_back(write_queue, engine):
     with pytest.raises(RuntimeError, match="write failed"):
         await write_queue.run(create_list_and_fail)
+
+    assert read_token_hashes(engine) == set()
+
+
+async def test_write_queued_past_the_timeout_is_dropped(engine):
+    write_queue = WriteQueue(engine, timeout_seconds=-1)
+
+    with pytest.raises(exc.TimeoutError):
+        await write_queue.run(lambda connection: create_list(connection, b"late"))
 
     assert read_token_hashes(engine) == set()
 

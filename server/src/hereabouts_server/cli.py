@@ -2,7 +2,6 @@
 
 import gc
 import json
-import os
 import socket
 from typing import Annotated
 
@@ -33,10 +32,9 @@ def check_address_available(host: str, port: int) -> None:
     try:
         socket.create_server((host, port), family=family).close()
     except OSError as error:
-        exit_with_error(
-            f"cannot listen on {host}:{port}: {os.strerror(error.errno or 0)}. "
-            "Pass another --host or --port."
-        )
+        # create_server appends the address to the message, in parentheses.
+        reason = str(error.strerror).partition(" (")[0]
+        exit_with_error(f"cannot listen on {host}:{port}: {reason}. Pass another --host or --port.")
 
 
 @cli.command()

@@ -4,9 +4,8 @@ import sqlite3
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Annotated, Any
+from typing import Any
 
-from fastapi import Depends, Request
 from sqlalchemy import Connection, Engine, MetaData, create_engine, event, func, select, text
 from sqlalchemy.engine.interfaces import DBAPIConnection
 
@@ -94,11 +93,3 @@ def begin_maintenance(engine: Engine) -> Iterator[Connection]:
             connection.execute(text(f"SET LOCAL lock_timeout = '{MAINTENANCE_TIMEOUT_SECONDS}s'"))
             connection.execute(select(func.pg_advisory_xact_lock(MAINTENANCE_LOCK_ID)))
         yield connection
-
-
-async def get_engine(request: Request) -> Engine:
-    engine: Engine = request.app.state.engine
-    return engine
-
-
-EngineDep = Annotated[Engine, Depends(get_engine)]

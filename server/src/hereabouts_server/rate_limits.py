@@ -67,7 +67,3 @@ class RateLimiter:
             f"Too many {self._subject}: the limit is {self._limit}.",
             headers={"Retry-After": str(retry_after), **NO_STORE},
         )
-
-
-async def limit_places_requests(request: Request) -> None:
-    request.app.state.places_limiter.enforce_limit(request)

@@ -29,9 +29,10 @@ class WriteQueue:
     PostgreSQL locks rows, so writes run in parallel transactions on half of the pool.
     """
 
-    def __init__(self, engine: Engine) -> None:
+    def __init__(self, engine: Engine, timeout_seconds: float = DATABASE_TIMEOUT_SECONDS) -> None:
         is_sqlite = engine.dialect.name == "sqlite"
         self._engine = engine
+        self._timeout_seconds = timeout_seconds
         self._batch_size = MAX_SQLITE_BATCH_SIZE if is_sqlite else 1
         self._executor = ThreadPoolExecutor(1 if is_sqlite else POOL_SIZE // 2, "write")
         self._waiting: deque[QueuedWrite] = deque()
@@ -41,11 +42,10 @@ class WriteQueue:
         """Return the result of `write` after its commit.
 
         An exception rolls back the whole batch, so `write` reports a refusal in its result.
+        A write that waits past the timeout is dropped, so a locked database builds no backlog.
         """
         future: Future[Result] = Future()
-        self._waiting.append(
-            QueuedWrite(write, future, time.monotonic() + DATABASE_TIMEOUT_SECONDS)
-        )
+        self._waiting.append(QueuedWrite(write, future, time.monotonic() + self._timeout_seconds))
         self._executor.submit(self._commit_batch)
         return await asyncio.wrap_future(future)
 
@@ -59,7 +59,7 @@ class WriteQueue:
             if not queued.future.set_running_or_notify_cancel():
                 continue
             if time.monotonic() > queued.deadline:
-                message = f"write queued for over {DATABASE_TIMEOUT_SECONDS} s"
+                message = f"write queued for over {self._timeout_seconds} s"
                 queued.future.set_exception(exc.TimeoutError(message))
             else:
                 batch.append(queued)
