@@ -34,6 +34,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'screens',
       testMatch: ['**/*.test.tsx'],
+      clearMocks: true,
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
