@@ -72,12 +72,12 @@ export const suggestNames = (
     return [];
   }
   const lastPart = text.slice(findLastPartIndex(text, dictionary));
+  if (lastPart.length > MAX_NAME_LENGTH + MAX_QUANTITY_LENGTH) {
+    return [];
+  }
   const { name: typedName } =
     matchLeadingQuantity(lastPart, dictionary) ??
     extractQuantity(lastPart, dictionary);
-  if (typedName.length > MAX_NAME_LENGTH) {
-    return [];
-  }
 
   const suggestions = new Map<string, Suggestion>();
   const matches = findMatches(toSearchText(typedName), options);

@@ -12,93 +12,124 @@ export interface NameAndQuantity {
   quantity?: string;
 }
 
-const DIGIT = /\d/;
-const NAME_CHARACTER = /[\p{L}\p{So}]/u;
+type QuantityMatcher = (
+  text: string,
+  dictionary: Dictionary,
+) => Required<NameAndQuantity> | undefined;
+
 // Twice the limits, because `length` counts UTF-16 code units.
 const MAX_PART_LENGTH = 2 * (MAX_NAME_LENGTH + MAX_QUANTITY_LENGTH);
+const DIGIT = /\d/;
+const NAME_CHARACTER = /[\p{L}\p{So}]/u;
+// "2 x 4 lumber", but not "2 x 9V batteries".
+const LEADING_DIMENSIONS = /^\d+ ?[x×*] ?\d+(?![a-z\d])/i;
+// "6x bagels", "6 x bagels" and "x6 bagels".
+const LEADING_MULTIPLIER = /^(?:(\d+) ?[x×*]|[x×*] ?(\d+)) /i;
+const BRACKETED_QUANTITY = /^(.+) \((?:[x×](\d+)|(\d+)[x×]|([^()]+))\)$/i;
+const TRAILING_COUNTS = [
+  /^(.+) [x×*](\d+)$/i,
+  // No digit precedes the sign: "lumber 2 x 4" is a name.
+  /^(.*\D) [x×*] (\d+)$/i,
+  /^(.*[^\d ])×(\d+)$/,
+  /^(.+) (\d+) ?[x×]$/i,
+  /^(.+)(?::| [-–]) (\d+)$/,
+];
+const TRAILING_DELIMITER = /(?::| [-–])$/;
+
+/** Returns each split of `text` at a space, from left to right. */
+const splitAtSpaces = (text: string): [left: string, right: string][] =>
+  Array.from(text.matchAll(/ /g), ({ index }) => [
+    text.slice(0, index),
+    text.slice(index + 1),
+  ]);
 
 /** Checks whether a term spans the end of `quantity`: "7 up", "2 can openers". */
 const isQuantityInsideTerm = (
   quantity: string,
-  text: string,
+  rest: string,
   dictionary: Dictionary,
 ): boolean => {
-  const words = toLookupWords(text);
-  const quantityWordCount = toLookupWords(quantity).length;
-  const lastIndex = quantityWordCount - 1;
+  const quantityWords = toLookupWords(quantity);
+  const restWords = toLookupWords(rest);
+  const isSpanned = (leadingWords: string[]): boolean =>
+    countLeadingPhraseWords([...leadingWords, ...restWords], dictionary) >
+    leadingWords.length;
   return (
-    countLeadingPhraseWords(words, dictionary) > quantityWordCount ||
-    (lastIndex > 0 &&
-      !dictionary.patterns.partitive.test(text.slice(quantity.length)) &&
-      countLeadingPhraseWords(words.slice(lastIndex), dictionary) > 1)
+    isSpanned(quantityWords) ||
+    (quantityWords.length > 1 &&
+      !dictionary.patterns.partitive.test(rest) &&
+      isSpanned(quantityWords.slice(-1)))
   );
 };
 
-const matchLeadingAmount = (
-  text: string,
-  dictionary: Dictionary,
-): NameAndQuantity | undefined => {
-  const [, quantity, name = ''] =
-    dictionary.patterns.leadingAmount.exec(text) ?? [];
-  return quantity && !isQuantityInsideTerm(quantity, text, dictionary)
-    ? { name, quantity }
-    : undefined;
-};
-
-const matchLeadingCount = (
-  text: string,
-  dictionary: Dictionary,
-): NameAndQuantity | undefined => {
-  const { leadingCount, sizeUnit, dimensions } = dictionary.patterns;
-  const [, quantity, name = ''] = leadingCount.exec(text) ?? [];
-  return quantity &&
-    !sizeUnit.test(name) &&
-    !dimensions.test(text) &&
-    !isQuantityInsideTerm(quantity, text, dictionary)
-    ? { name, quantity }
+const matchLeadingMultiplier: QuantityMatcher = (text, { patterns }) => {
+  const [prefix = '', countBefore, countAfter] =
+    LEADING_MULTIPLIER.exec(text) ?? [];
+  const quantity = countBefore ?? countAfter ?? '';
+  return patterns.count.test(quantity)
+    ? { name: text.slice(prefix.length), quantity }
     : undefined;
 };
 
 /**
- * Finds a quantity at the start of `text`. The name is the unchanged rest of
- * `text`, and is empty while the user has typed only the quantity.
+ * Finds the longest quantity at the start of `text`. The name is the unchanged
+ * rest of `text`, and is empty while the user has typed only the quantity.
  */
-export const matchLeadingQuantity = (
-  text: string,
-  dictionary: Dictionary,
-): NameAndQuantity | undefined =>
-  matchLeadingAmount(text, dictionary) ?? matchLeadingCount(text, dictionary);
-
-const matchTrailingQuantity = (
-  text: string,
-  dictionary: Dictionary,
-): NameAndQuantity | undefined => {
-  if (!DIGIT.test(text)) {
-    return undefined;
+export const matchLeadingQuantity: QuantityMatcher = (text, dictionary) => {
+  const { amount, count, partitive, sizeUnit } = dictionary.patterns;
+  const hasDimensions = LEADING_DIMENSIONS.test(text);
+  const multiplierMatch = hasDimensions
+    ? undefined
+    : matchLeadingMultiplier(text, dictionary);
+  if (multiplierMatch) {
+    return multiplierMatch;
   }
-  for (const pattern of dictionary.patterns.trailingQuantities) {
-    const [, name, quantity] = pattern.exec(text) ?? [];
-    if (name && quantity) {
-      return isKnownTerm(text, dictionary) ? undefined : { name, quantity };
+  for (const [quantity, rest] of splitAtSpaces(text).reverse()) {
+    const isQuantity =
+      amount.test(quantity) ||
+      (count.test(quantity) && !hasDimensions && !sizeUnit.test(rest));
+    if (isQuantity && !isQuantityInsideTerm(quantity, rest, dictionary)) {
+      return { name: rest.replace(partitive, ''), quantity };
     }
   }
   return undefined;
 };
 
-const matchBracketedQuantity = (
-  text: string,
-  dictionary: Dictionary,
-): NameAndQuantity | undefined => {
-  const [, name, quantity] =
-    (text.endsWith(')') && dictionary.patterns.bracketedQuantity.exec(text)) ||
-    [];
-  return name && quantity ? { name, quantity } : undefined;
+const matchBracketedQuantity: QuantityMatcher = (text, { patterns }) => {
+  const [, name, countAfter, countBefore, content] =
+    BRACKETED_QUANTITY.exec(text) ?? [];
+  const quantity = countAfter ?? countBefore ?? content ?? '';
+  return name &&
+    (patterns.count.test(quantity) || patterns.amount.test(quantity))
+    ? { name, quantity }
+    : undefined;
+};
+
+const matchTrailingAmount: QuantityMatcher = (text, { patterns }) => {
+  const [name, quantity] =
+    splitAtSpaces(text).find(
+      ([, right]) => DIGIT.test(right) && patterns.amount.test(right),
+    ) ?? [];
+  return name && quantity
+    ? { name: name.replace(TRAILING_DELIMITER, ''), quantity }
+    : undefined;
+};
+
+const matchTrailingCount: QuantityMatcher = (text, { patterns }) => {
+  for (const pattern of TRAILING_COUNTS) {
+    const [, name, quantity] = pattern.exec(text) ?? [];
+    if (name && quantity && patterns.count.test(quantity)) {
+      return { name, quantity };
+    }
+  }
+  return undefined;
 };
 
 const MATCHERS = [
   matchBracketedQuantity,
   matchLeadingQuantity,
-  matchTrailingQuantity,
+  matchTrailingCount,
+  matchTrailingAmount,
 ];
 
 /** Separates the quantity from one part. Ambiguous text stays in the name. */
@@ -106,25 +137,22 @@ export const extractQuantity = (
   part: string,
   dictionary: Dictionary,
 ): NameAndQuantity => {
-  if (part.length > MAX_PART_LENGTH) {
-    return { name: part };
-  }
-  for (const matchQuantity of MATCHERS) {
+  const { amount, attributiveAmount } = dictionary.patterns;
+  for (const matchQuantity of part.length > MAX_PART_LENGTH ? [] : MATCHERS) {
     const match = matchQuantity(part, dictionary);
-    if (match?.quantity) {
-      const name = stripListMarkers(match.name);
-      // "6 cups" names a product; "2 lb" does not.
-      const isBareUnit =
-        dictionary.patterns.amountOnly.test(part) &&
-        !isKnownTerm(name, dictionary);
-      if (
-        !isBareUnit &&
-        NAME_CHARACTER.test(name) &&
-        match.quantity.length <= MAX_QUANTITY_LENGTH &&
-        !dictionary.patterns.attributiveAmount.test(match.quantity)
-      ) {
-        return { name, quantity: match.quantity };
-      }
+    if (!match) {
+      continue;
+    }
+    const name = stripListMarkers(match.name);
+    // "6 cups" names a product; "2 lb" does not.
+    const isBareUnit = amount.test(part) && !isKnownTerm(name, dictionary);
+    if (
+      !isBareUnit &&
+      NAME_CHARACTER.test(name) &&
+      match.quantity.length <= MAX_QUANTITY_LENGTH &&
+      !attributiveAmount.test(match.quantity)
+    ) {
+      return { name, quantity: match.quantity };
     }
   }
   return { name: part };

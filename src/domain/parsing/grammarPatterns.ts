@@ -7,95 +7,65 @@ export interface GrammarPatterns {
   trailingPreposition: RegExp;
   /** Matches the text after the conjunction in "two and a half". */
   halfSuffix: RegExp;
-  /** Matches text that is a number or an amount and nothing else. */
-  amountOnly: RegExp;
-  /** Captures a number with a unit, and the rest: "2 lb of apples". */
-  leadingAmount: RegExp;
-  /** Captures a number without a unit, and the rest: "6 bagels", "6x bagels". */
-  leadingCount: RegExp;
-  /** Captures a name and a quantity in brackets: "apples (2 lb)". */
-  bracketedQuantity: RegExp;
-  /** Matches the text after an amount when it starts with "of". */
+  /** Matches exactly a number without a unit: "6", "2-3", "two". */
+  count: RegExp;
+  /** Matches exactly a number with a unit: "2 lb", "a dozen". */
+  amount: RegExp;
+  /** Matches exactly an amount that describes a product: "5 gallon". */
+  attributiveAmount: RegExp;
+  /** Matches the "of" at the start of the text after a quantity. */
   partitive: RegExp;
-  /** Matches text that starts with dimensions: "2 x 4 lumber". */
-  dimensions: RegExp;
-  /** Each captures a name and the quantity that follows it. */
-  trailingQuantities: RegExp[];
   /** Matches text whose first word makes a preceding number a product size. */
   sizeUnit: RegExp;
-  /** Matches an amount that describes a product: "5 gallon", not "5 gallons". */
-  attributiveAmount: RegExp;
 }
 
 const FRACTION = '(?:\\d+/\\d+|[¼-¾⅐-⅞])';
 const DECIMAL = '(?:\\d+(?:[.,]\\d+)*|\\.\\d+)';
-const NUMERAL = `(?:(?:\\d+[ -]?)?[¼-¾⅐-⅞]|(?:\\d+[ -])?${FRACTION}|${DECIMAL}(?: ?[-–] ?${DECIMAL})?)`;
+const NUMERAL = `(?:\\d+[¼-¾⅐-⅞]|(?:\\d+[ -])?${FRACTION}|${DECIMAL}(?: ?[-–] ?${DECIMAL})?)`;
 // No leading zero and at most 3 digits: "00 flour" and "2025 calendar" are names.
 const INTEGER = '[1-9]\\d{0,2}(?:[-–][1-9]\\d{0,2})?';
 const TIMES = '[x×*]';
 const WORD_END = '(?![a-zà-ÿ\\d])';
 
+const compile = (source: string): RegExp => new RegExp(source, 'i');
+
 export const compileGrammarPatterns = (
   grammars: Grammar[],
 ): GrammarPatterns => {
-  /** Builds an alternation of the selected words, longest first. */
-  const joinWords = (selectWords: (grammar: Grammar) => string[]): string => {
-    const words = grammars
-      .flatMap(selectWords)
-      .sort((a, b) => b.length - a.length);
-    return `(?:${words.join('|').replace(/'/g, "['’]")})`;
-  };
-  const compile = (source: string): RegExp => new RegExp(source, 'i');
+  const joinWords = (selectWords: (grammar: Grammar) => string[]): string =>
+    `(?:${grammars.flatMap(selectWords).join('|').replace(/'/g, "['’]")})`;
 
   const conjunction = joinWords(grammar => grammar.conjunctions);
+  const preposition = joinWords(grammar => grammar.prepositions);
+  const partitive = joinWords(grammar => grammar.partitives);
   const half = joinWords(grammar => grammar.halfWords);
   const numberWord = joinWords(grammar => grammar.numberWords);
   const article = joinWords(grammar => grammar.indefiniteArticles);
   const collective = joinWords(grammar => grammar.collectiveNumbers);
-  const unit = `${joinWords(grammar => grammar.amountUnits)}\\.?`;
-  const partitive = `${joinWords(
-    grammar => grammar.partitives,
-  )}(?: |(?<=['’]))`;
+  const amountUnit = joinWords(grammar => grammar.amountUnits);
+  const attributiveUnit = joinWords(grammar => grammar.attributiveUnits);
+  const sizeUnit = joinWords(grammar => grammar.sizeUnits);
 
   const andHalf = `(?: ${conjunction} ${half})?`;
-  const numericAmount = `(?:${INTEGER} ?${TIMES} ?)?${NUMERAL}${andHalf}[ -]?(?:${collective}|${unit})`;
-  const wordAmount = `(?:(?:${numberWord}|${article})${andHalf} (?:${collective}|${unit})|${collective})`;
-  const amount = `(?:${numericAmount}|${wordAmount})${andHalf}`;
-  const count = `(?:${INTEGER}|${numberWord})`;
+  const digits = `(?:${INTEGER} ?${TIMES} ?)?${NUMERAL}${andHalf}[ -]?`;
+  const number = `(?:${digits}|(?:${numberWord}|${article})${andHalf} )`;
 
   return {
-    conjunction: new RegExp(`(?<=^|\\s)${conjunction}(?=\\s|$)`, 'gi'),
-    trailingPreposition: compile(
-      ` ${joinWords(grammar => grammar.prepositions)} $`,
+    // The lookbehind also accepts a list marker directly before the word.
+    conjunction: new RegExp(
+      `(?<=(?:^|\\s)[-*•]?|[\\])])${conjunction}(?=\\s|$)`,
+      'gi',
     ),
+    trailingPreposition: compile(` ${preposition} $`),
     halfSuffix: compile(`^ ${half}${WORD_END}`),
-    amountOnly: compile(`^(?:${amount}|${count})$`),
-    leadingAmount: compile(`^(${amount}) (?:${partitive})?(.*)$`),
-    leadingCount: compile(
-      `^(?:${TIMES} ?(?=\\d))?(${count})(?: ?${TIMES})? (?:${partitive})?(.*)$`,
+    count: compile(`^(?:${INTEGER}|${numberWord})$`),
+    amount: compile(
+      `^(?:${number}?${collective}|${number}${amountUnit}\\.?)${andHalf}$`,
     ),
-    bracketedQuantity: compile(
-      `^(.+) \\(${TIMES}?(${amount}|${count})${TIMES}?\\)$`,
-    ),
-    partitive: compile(`^ ${partitive}`),
-    dimensions: compile(`^\\d+(?: ${TIMES} \\d+|${TIMES} \\d+)${WORD_END}`),
-    trailingQuantities: [
-      compile(`^(.*\\D) ${TIMES} (${INTEGER})$`),
-      compile(`^(.+) ${TIMES}(${INTEGER})$`),
-      compile(`^(.*\\D)×(${INTEGER})$`),
-      compile(`^(.+) (${INTEGER}) ?[x×]$`),
-      compile(`^(.+?)(?::| [-–]) (${amount}|${INTEGER})$`),
-      compile(`^(.+?) (${amount})$`),
-    ],
+    attributiveAmount: compile(`^(?:[2-9]|\\d\\d+)[ -]?${attributiveUnit}$`),
+    partitive: compile(`^${partitive}(?: |(?<=['’]))`),
     sizeUnit: compile(
-      `^(?:[%°"”″/]|${TIMES} ?\\d|${FRACTION}|${joinWords(
-        grammar => grammar.sizeUnits,
-      )}(?![a-zà-ÿ\\d]|-[a-z]))`,
-    ),
-    attributiveAmount: compile(
-      `^(?:[2-9]|\\d\\d+)[ -]?${joinWords(
-        grammar => grammar.attributiveUnits,
-      )}$`,
+      `^(?:[%°"”″/]|${TIMES} ?\\d|${FRACTION}|${sizeUnit}${WORD_END}(?!-[a-z]))`,
     ),
   };
 };

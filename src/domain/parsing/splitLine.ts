@@ -42,9 +42,12 @@ const separatesItems = (
   textAfter: string,
   dictionary: Dictionary,
 ): boolean => {
-  const { amountOnly, halfSuffix, trailingPreposition } = dictionary.patterns;
+  const { amount, count, halfSuffix, trailingPreposition } =
+    dictionary.patterns;
+  const leadingText = stripListMarkers(textBefore);
   const isInsideNumber =
-    halfSuffix.test(textAfter) && amountOnly.test(stripListMarkers(textBefore));
+    halfSuffix.test(textAfter) &&
+    (count.test(leadingText) || amount.test(leadingText));
   // In "tubo en Y", the letter names a shape.
   const isLetterName =
     conjunction.length === 1 && trailingPreposition.test(textBefore);
