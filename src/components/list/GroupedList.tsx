@@ -67,7 +67,10 @@ export const GroupedList = ({ rows }: GroupedListProps): ReactElement => {
   );
 
   const highlightedRow = rows.find(
-    row => row.type === 'item' && row.itemId === highlightedItemId,
+    row =>
+      row.type === 'item' &&
+      row.group !== 'purchased' &&
+      row.itemId === highlightedItemId,
   );
   return (
     <AnimatedList

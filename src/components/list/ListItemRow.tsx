@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { getListedCategories } from '../../domain/itemQueries';
 import type { ListGroup } from '../../domain/listRows';
@@ -17,6 +17,7 @@ import { CheckRing } from '../shared/CheckRing';
 import { ItemTile } from '../shared/ItemTile';
 import { RowContent } from '../shared/RowContent';
 import { RowPressable } from '../shared/RowPressable';
+import { TapPressable } from '../shared/TapPressable';
 import { ItemBadges } from './ItemBadges';
 import { SwipeableRow } from './SwipeableRow';
 
@@ -121,7 +122,7 @@ export const ListItemRow = memo(
                 trailing={<View style={styles.ringSpacer} />}
               />
             </RowPressable>
-            <Pressable
+            <TapPressable
               role="checkbox"
               aria-label={item.name}
               aria-checked={isChecked}
@@ -137,7 +138,7 @@ export const ListItemRow = memo(
                 color={accent.color}
                 size={26}
               />
-            </Pressable>
+            </TapPressable>
           </View>
         </SwipeableRow>
       </CardSegment>

@@ -50,7 +50,10 @@ export const QuickAddField = (): ReactElement => {
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         value={draftText}
-        onChangeText={setDraftText}
+        onChangeText={text => {
+          setDraftText(text);
+          setEditing(true);
+        }}
         onFocus={() => setEditing(true)}
         onSubmitEditing={event => addLine(event.nativeEvent.text)}
         autoFocus={isEditing}

@@ -45,20 +45,21 @@ export const CategoryPicker = ({
           const countText =
             count > 0 ? t('common.itemCount', { count }) : t('nearby.nothing');
           return (
-            <SpringPressable
-              key={category}
-              label={joinLabelParts(name, countText)}
-              onPress={() => onSelect(category)}
-              style={[styles.option, { borderColor: colors.border }]}
-            >
-              <ItemTile category={category} />
-              <View style={styles.optionText}>
-                <AppText variant="action">{name}</AppText>
-                <AppText variant="caption" isSecondary>
-                  {countText}
-                </AppText>
-              </View>
-            </SpringPressable>
+            <View key={category} style={styles.cell}>
+              <SpringPressable
+                label={joinLabelParts(name, countText)}
+                onPress={() => onSelect(category)}
+                style={[styles.option, { borderColor: colors.border }]}
+              >
+                <ItemTile category={category} />
+                <View style={styles.optionText}>
+                  <AppText variant="action">{name}</AppText>
+                  <AppText variant="caption" isSecondary>
+                    {countText}
+                  </AppText>
+                </View>
+              </SpringPressable>
+            </View>
           );
         })}
       </View>
@@ -67,7 +68,7 @@ export const CategoryPicker = ({
 };
 
 const styles = StyleSheet.create({
-  picker: { gap: spacing.s },
+  picker: { gap: spacing.xs },
   header: {
     minHeight: 32,
     flexDirection: 'row',
@@ -75,12 +76,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.xs,
+  },
   // Two columns, or one where large text needs the width.
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: spacing.xs },
   option: {
-    flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
     justifyContent: 'flex-start',
     gap: spacing.s,
     padding: 10,

@@ -81,7 +81,7 @@ export const StoreChecklist = ({
       renderItem={renderRow}
       getItemType={getRowType}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={openCount > 0 && styles.header}>
           <StoreBanner
             choice={choice}
             purchasedCount={purchasedCount}
@@ -115,5 +115,5 @@ export const StoreChecklist = ({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.l },
-  emptyMessage: { paddingTop: spacing.xxl },
+  emptyMessage: { paddingTop: spacing.xxxl },
 });

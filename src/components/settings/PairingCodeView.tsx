@@ -4,13 +4,12 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QrCode from 'react-native-qrcode-svg';
 import { useStore } from 'zustand';
 import { useColors } from '../../hooks/useColors';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useKeyChange } from '../../hooks/useKeyChange';
 import { createPairingLink } from '../../services/sync/pairingCode';
-import { radii, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
 import { showToast } from '../../utils/showToast';
 import { ActionButton } from '../shared/ActionButton';
 import { AppText } from '../shared/AppText';
@@ -19,6 +18,11 @@ import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { MessageView } from '../shared/MessageView';
 import { NoticeBanner } from '../shared/NoticeBanner';
 import { ScrollScreen } from '../shared/ScrollScreen';
+import { QrCode } from './QrCode';
+
+/** Breaks a code at its middle dash, into two lines of equal length. */
+const splitCode = (code: string): string =>
+  code.replace(/^((?:\w+-){3}\w+)-/, '$1\n');
 
 interface PairingCodeViewProps {
   tabs: ReactNode;
@@ -71,20 +75,12 @@ export const PairingCodeView = ({
       {tabs}
       <Card>
         <View style={styles.content}>
-          <View
-            accessible
-            role="img"
-            aria-label={t('link.qrLabel')}
-            style={styles.qrCode}
-          >
-            <QrCode
-              value={createPairingLink(pairingCode)}
-              size={200}
-              quietZone={16}
-            />
-          </View>
-          <AppText selectable variant="title" isCentered style={styles.code}>
-            {pairingCode}
+          <QrCode
+            text={createPairingLink(pairingCode)}
+            label={t('link.qrLabel')}
+          />
+          <AppText selectable variant="heading" isCentered style={styles.code}>
+            {splitCode(pairingCode)}
           </AppText>
           <AppText variant="note" isSecondary isCentered>
             {t('link.showBody')}
@@ -115,7 +111,11 @@ export const PairingCodeView = ({
 };
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: spacing.l, padding: spacing.xl },
-  qrCode: { borderRadius: radii.field, overflow: 'hidden' },
-  code: { width: 260, letterSpacing: 1 },
+  content: {
+    alignItems: 'center',
+    gap: spacing.l,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.l,
+  },
+  code: { letterSpacing: 1.5 },
 });

@@ -41,7 +41,7 @@ interface AnimatedListProps<Row> extends Omit<
   'data' | 'keyExtractor'
 > {
   rows: Row[];
-  /** The list scrolls to this row if it is out of view. */
+  /** The list scrolls to this row once, if it is out of view. */
   revealedRowKey?: string;
 }
 
@@ -55,6 +55,7 @@ export const AnimatedList = <Row extends { key: string }>({
   ...listProps
 }: AnimatedListProps<Row>): ReactElement => {
   const listRef = useRef<FlashListRef<Row>>(null);
+  const handledKeyRef = useRef<string>(undefined);
   const [shownRows, setShownRows] = useState(rows);
   const [isAnimating, setIsAnimating] = useState(false);
   const isMotionReduced = useReducedMotion();
@@ -72,24 +73,24 @@ export const AnimatedList = <Row extends { key: string }>({
     setIsAnimating(true);
   }, [rows, shownRows, isAnimating]);
 
-  const revealedIndex = revealedRowKey
-    ? shownRows.findIndex(row => row.key === revealedRowKey)
-    : -1;
   useEffect(() => {
     const list = listRef.current;
-    if (!list || revealedIndex < 0 || isAnimating) {
+    const isSettled = rows === shownRows && !isAnimating;
+    if (!list || !isSettled || revealedRowKey === handledKeyRef.current) {
       return;
     }
+    handledKeyRef.current = revealedRowKey;
+    const index = rows.findIndex(row => row.key === revealedRowKey);
     const { startIndex, endIndex } = list.computeVisibleIndices();
     // The last two visible rows can be behind a toast.
-    if (revealedIndex <= startIndex || revealedIndex >= endIndex - 1) {
+    if (index >= 0 && (index <= startIndex || index >= endIndex - 1)) {
       list.scrollToIndex({
-        index: revealedIndex,
+        index,
         viewPosition: 0.3,
         animated: !isMotionReduced,
       });
     }
-  }, [revealedIndex, isAnimating, isMotionReduced]);
+  }, [rows, shownRows, isAnimating, revealedRowKey, isMotionReduced]);
 
   return (
     <IsAnimatingContext value={isAnimating}>

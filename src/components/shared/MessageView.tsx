@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.s,
     paddingHorizontal: spacing.xl,
-    paddingTop: spacing.l,
+    paddingVertical: spacing.l,
   },
   picture: { alignItems: 'center', marginBottom: spacing.m },
   actions: { marginTop: spacing.m, gap: spacing.s },

@@ -1,8 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps } from 'react-native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { TapPressable } from './TapPressable';
 
-interface RowPressableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface RowPressableProps extends Omit<
+  ComponentProps<typeof TapPressable>,
+  'style' | 'children'
+> {
   /** The accessible name. */
   label: string;
   children: ReactNode;
@@ -15,7 +19,7 @@ export const RowPressable = ({
 }: RowPressableProps): ReactElement => {
   const colors = useColors();
   return (
-    <Pressable
+    <TapPressable
       role="button"
       aria-label={label}
       {...pressableProps}

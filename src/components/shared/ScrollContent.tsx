@@ -1,19 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/layout';
+
+/** Room between the caret and the keyboard for the bottom bar and a field's error. */
+const CARET_CLEARANCE = 140;
 
 interface ScrollContentProps {
   children: ReactNode;
 }
 
-/** The scrolling body of a screen. It ends clear of the home indicator. */
+/** The scrolling body of a screen. It keeps a focused field in view and ends clear of the home indicator. */
 export const ScrollContent = ({
   children,
 }: ScrollContentProps): ReactElement => {
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={CARET_CLEARANCE}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -23,7 +28,7 @@ export const ScrollContent = ({
       ]}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 };
 

@@ -42,7 +42,7 @@ export const en = {
     emptyBody: 'type a few things, separated by commas.',
     examples: { grocery: 'Milk', hardware: 'Batteries', post_office: 'Stamps' },
     allPurchasedTitle: 'That’s everything',
-    allPurchasedBody: 'Purchased items clear themselves after two days.',
+    allPurchasedBody: 'Purchases clear after two days.',
     overviewTitle: 'Planning a trip?',
     overviewBody:
       'Pick a kind of store to see what to buy there, or select an item to edit it.',
@@ -126,7 +126,7 @@ export const en = {
     pickerTitle: 'Where are you shopping?',
     nothing: 'Nothing',
     roughTitle: 'Location is rough',
-    roughBody: 'This may not be your store. Check the others below.',
+    roughBody: 'If this isn’t your store, pick another below.',
     roughNoStoreBody:
       'Location is rough, so we may have missed it. Pick the kind of store below.',
     emptyTitle: {
@@ -313,7 +313,7 @@ export const en = {
   crash: {
     render: {
       title: 'Something went wrong',
-      body: 'Your list is safe. Let’s pick up where you left off.',
+      body: 'Your list is safe. Give it another go.',
     },
     load: {
       title: 'Couldn’t open your list',
