@@ -15,4 +15,5 @@ def exit_after_one_batch():
 
 if __name__ == "__main__":
     database_url, region = sys.argv[1:]
-    replace_region(create_database_engine(database_url), region, exit_after_one_batch())
+    engine = create_database_engine(database_url)
+    replace_region(engine, region, exit_after_one_batch(), sort_buffer_size=BATCH_SIZE)

@@ -14,6 +14,11 @@ def build_batch(name):
     return [build_store(name) for _ in range(BATCH_SIZE)]
 
 
+def import_batch_by_batch(engine, stores):
+    """Write each batch before reading the next, so that `stores` can act in between."""
+    replace_region(engine, "region", stores, sort_buffer_size=BATCH_SIZE)
+
+
 def fail_after_one_batch(error):
     yield from build_batch("New")
     raise error
@@ -95,7 +100,7 @@ def test_lookups_see_only_the_old_stores_during_an_import(engine):
         yield from build_batch("New")
         observations.append((count_store_rows(engine), find_store_names(engine)))
 
-    replace_region(engine, "region", observe_after_one_batch())
+    import_batch_by_batch(engine, observe_after_one_batch())
 
     assert observations == [(BATCH_SIZE + 1, ["Old"])]
 
@@ -105,7 +110,7 @@ def test_other_writers_proceed_during_an_import(engine):
         yield from build_batch("Long")
         replace_region(engine, "other", [build_store("Short", ["bank"])])
 
-    replace_region(engine, "region", write_after_one_batch())
+    import_batch_by_batch(engine, write_after_one_batch())
 
     assert set(find_store_names(engine)) == {"Long", "Short"}
 
@@ -115,7 +120,7 @@ def test_import_that_fails_halfway_leaves_only_the_old_stores(engine, error):
     replace_region(engine, "region", [build_store("Old")])
 
     with pytest.raises(type(error)):
-        replace_region(engine, "region", fail_after_one_batch(error))
+        import_batch_by_batch(engine, fail_after_one_batch(error))
 
     assert (find_store_names(engine), count_store_rows(engine)) == (["Old"], 1)
 
@@ -154,6 +159,6 @@ def test_import_overtaken_by_a_newer_one_of_its_region_is_refused(engine, remain
         yield from [build_store("Older")] * remaining_count
 
     with pytest.raises(StoreImportError, match="newer import"):
-        replace_region(engine, "region", overtake_after_one_batch())
+        import_batch_by_batch(engine, overtake_after_one_batch())
 
     assert (find_store_names(engine), count_store_rows(engine)) == (["Newer"], 1)

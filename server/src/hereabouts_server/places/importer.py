@@ -20,23 +20,29 @@ from hereabouts_server.places.models import ImportStatus, store_imports, stores
 from hereabouts_server.places.store import Store, StoreCategory
 
 BATCH_SIZE = 1000
+SORT_BUFFER_SIZE = 200_000
 
 _SUPERSEDED_MESSAGE = "a newer import of the same region finished first."
 
 
 def replace_region(
-    engine: Engine, region: str, new_stores: Iterable[Store]
+    engine: Engine,
+    region: str,
+    new_stores: Iterable[Store],
+    sort_buffer_size: int = SORT_BUFFER_SIZE,
 ) -> Counter[StoreCategory]:
     """Make `new_stores` the stores of `region`, and return their count by main category.
 
-    If anything fails before the activation, the region keeps its stores.
+    `sort_buffer_size` stores are held in memory at a time. If anything fails before the
+    activation, the region keeps its stores.
 
     Raises:
         StoreImportError: `new_stores` is empty, or a newer import of `region` finished first.
     """
     import_id = _create_import(engine, region)
     try:
-        store_counts = _write_stores(engine, import_id, new_stores)
+        batches = _split_into_batches(new_stores, sort_buffer_size)
+        store_counts = _write_batches(engine, import_id, batches)
         if not store_counts:
             raise StoreImportError("the extract contains no stores.")
         _update_planner_statistics(engine)
@@ -73,12 +79,22 @@ def _create_import(engine: Engine, region: str) -> int:
     return import_id
 
 
-def _write_stores(
-    engine: Engine, import_id: int, new_stores: Iterable[Store]
+def _split_into_batches(
+    new_stores: Iterable[Store], sort_buffer_size: int
+) -> Iterator[list[Store]]:
+    """Yield batches of neighbouring stores, which change few pages of the index on `cell`."""
+    store_iterator = iter(new_stores)
+    while buffer := list(islice(store_iterator, sort_buffer_size)):
+        buffer.sort(key=lambda store: compute_cell(store.box.lat, store.box.lon))
+        for start in range(0, len(buffer), BATCH_SIZE):
+            yield buffer[start : start + BATCH_SIZE]
+
+
+def _write_batches(
+    engine: Engine, import_id: int, batches: Iterable[list[Store]]
 ) -> Counter[StoreCategory]:
     store_counts: Counter[StoreCategory] = Counter()
-    store_iterator = iter(new_stores)
-    while batch := list(islice(store_iterator, BATCH_SIZE)):
+    for batch in batches:
         try:
             with _begin_batch(engine) as connection:
                 insert_stores(connection, import_id, batch)
