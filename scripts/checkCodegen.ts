@@ -14,6 +14,7 @@ const IOS_MODULES_DIRECTORY = 'ios/Hereabouts/Modules';
 const IMPLEMENTATIONS: Record<string, { android?: string; ios?: string }> = {
   NativeBlockStore: { android: 'BlockStoreModule' },
   NativeCloudAccount: { ios: 'CloudAccountModule' },
+  NativeLanguageModel: { ios: 'LanguageModelModule' },
   NativeWatchChannel: {
     android: 'WatchChannelModule',
     ios: 'WatchChannelModule',
