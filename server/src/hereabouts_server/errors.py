@@ -18,7 +18,7 @@ MAX_REPORTED_VALIDATION_ERRORS = 20
 NO_STORE = {"Cache-Control": "no-store"}
 
 ERROR_DESCRIPTIONS = {
-    400: "The request body is not UTF-8 text.",
+    400: "The request body cannot be decoded.",
     401: "The bearer token is missing or malformed.",
     409: "The list is full. Changes to existing records are still accepted.",
     413: "The request body is larger than 1 MiB.",
