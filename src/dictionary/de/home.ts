@@ -183,4 +183,15 @@ export const HOME: Department[] = [
     categories: ['other'],
     entries: ['Bänke', 'Audio', 'Video'],
   },
+  {
+    categories: ['other'],
+    entries: [
+      'Stelzen',
+      'Spielautomat',
+      'Küchenwagen',
+      'Sofafüße',
+      'Möbelbeine',
+      'Anrufbeantworter',
+    ],
+  },
 ];

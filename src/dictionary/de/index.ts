@@ -22,6 +22,7 @@ import { SNACKS_DRINKS } from './snacksDrinks';
 import { SUPPLEMENTS } from './supplements';
 import { TOOLS } from './tools';
 import { TOPICS } from './topics';
+import { WORKSHOP } from './workshop';
 
 /** Suggestions rank by entry order, so `EVERYDAY` comes first. */
 export const DEPARTMENTS: Department[] = [
@@ -38,6 +39,7 @@ export const DEPARTMENTS: Department[] = [
   ...HOUSEHOLD,
   ...BABY_PET,
   ...TOOLS,
+  ...WORKSHOP,
   ...FASTENERS,
   ...PLUMBING,
   ...ELECTRICAL,

@@ -192,4 +192,25 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'Epiliergerät',
     ],
   },
+  // Clinical equipment and living aids
+  {
+    categories: ['pharmacy'],
+    entries: [
+      'Spekulum, Spekula',
+      'Beatmungsbeutel',
+      'Hausnotruf',
+      'Fettverbrenner',
+      'Tattoos',
+      'Mitesser',
+      'Rückenkratzer',
+      'Wachserwärmer',
+      'Brillengläser',
+      'Brillenkette',
+      'Augenkissen',
+      'Nageltrockner',
+      'Stützbandage',
+      'Antiemetika',
+      'Antimykotika',
+    ],
+  },
 ];

@@ -237,4 +237,14 @@ export const PANTRY: Department[] = [
     categories: ['grocery', 'hardware'],
     entries: ['Scheiben'],
   },
+  // Products whose name has a conjunction or a number
+  {
+    categories: ['grocery'],
+    entries: [
+      'Erbsen und Möhren',
+      'süß und sauer',
+      '4 Käse, vier Käse',
+      '7 Kräuter',
+    ],
+  },
 ];

@@ -40,4 +40,23 @@ export const TOPICS: Department[] = [
     kind: 'topic',
     entries: ['Treppen, Farb'],
   },
+  {
+    categories: ['pharmacy'],
+    kind: 'topic',
+    entries: [
+      'Gleichgewicht, Cholesterin, Schlaf, Nacken, Knie, Lid, Ohr, Zahnfleisch, Verdauung, Kranken, Fingernagel, Nagelpflege',
+    ],
+  },
+  {
+    categories: ['hardware'],
+    kind: 'topic',
+    entries: [
+      'Sicherheits, Inspektion, Umzug, Terrassen, Pfahl, Druck, Kraftstoff, Maschinenbau',
+    ],
+  },
+  {
+    categories: ['pharmacy'],
+    kind: 'topic',
+    entries: ['Tag und Nacht', 'Hand und Nagel'],
+  },
 ];

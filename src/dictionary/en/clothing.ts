@@ -129,4 +129,19 @@ export const CLOTHING: Department[] = [
       'Primark',
     ],
   },
+  // Small accessories
+  {
+    categories: ['other'],
+    entries: [
+      'diaper cover',
+      'arm sleeves',
+      'wallet chain',
+      'boot liners',
+      'spurs',
+      'checkbook cover',
+      'belt buckle',
+      'collar stays',
+      'hair wreath',
+    ],
+  },
 ];

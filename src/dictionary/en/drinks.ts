@@ -118,4 +118,9 @@ export const DRINKS: Department[] = [
       'newspaper',
     ],
   },
+  // Infusions
+  {
+    categories: ['grocery'],
+    entries: ['herbal infusion', 'fruit infusion'],
+  },
 ];

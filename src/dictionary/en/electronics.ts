@@ -73,4 +73,23 @@ export const ELECTRONICS: Department[] = [
       'AMD',
     ],
   },
+  // Components and office devices
+  {
+    categories: ['other'],
+    entries: [
+      'answering machine',
+      'pager',
+      'breadboard',
+      'microcontroller',
+      'blank media',
+      'fish finder',
+      'console skin',
+      'cable organizer',
+      'transistor',
+      'semiconductor',
+      'integrated circuit',
+      'signal booster',
+      'docking cradle',
+    ],
+  },
 ];

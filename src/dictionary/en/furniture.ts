@@ -90,4 +90,21 @@ export const FURNITURE: Department[] = [
       'Pottery Barn',
     ],
   },
+  // Parts and special furniture
+  {
+    categories: ['other'],
+    entries: [
+      'sofa legs',
+      'chair legs',
+      'bed legs',
+      'table top',
+      'futon pad',
+      'vanity bench',
+      'kitchen cart',
+      'floor chair',
+      'shelving cube',
+      'bedside shelf',
+      'media rack',
+    ],
+  },
 ];

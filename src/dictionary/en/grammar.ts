@@ -69,8 +69,8 @@ export const GRAMMAR: Grammar = {
         deposit, withdraw, cash, cash in, pay, notarize, refinance, transfer,
         endorse`),
       exceptions: parseList(`
-        prescription, rx, attention, pump, tape, paper, switch, bench, files,
-        photos, register, box`),
+        prescription, rx, attention, pump, tape, paper, switch, bench, board,
+        sheet, belt, files, photos, register, box, drawer, case`),
     },
     {
       categories: ['post_office'],
@@ -78,7 +78,7 @@ export const GRAMMAR: Grammar = {
         mail, post, ship`),
       exceptions: parseList(`
         facebook, instagram, online, blog, ad, workout, cap, anchor, base,
-        light, lamp, cereal`),
+        light, lamp, cereal, driver, puller, level, bracket, surgery, shave`),
     },
     {
       categories: ['post_office'],
@@ -93,7 +93,8 @@ export const GRAMMAR: Grammar = {
       phrases: parseList(`
         refill`),
       exceptions: parseList(`
-        propane, gas, tank, water, soap, ink, feeder, cartridge, bottle, pad`),
+        propane, gas, tank, water, soap, ink, feeder, cartridge, bottle, pad,
+        pack, blade`),
     },
   ],
   decidingModifiers: [

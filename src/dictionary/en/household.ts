@@ -153,4 +153,8 @@ export const HOUSEHOLD: Department[] = [
     categories: ['grocery', 'hardware'],
     entries: ['rubbish bin, pedal bin'],
   },
+  {
+    categories: ['grocery', 'hardware'],
+    entries: ['409, 409 cleaner', '20 Mule Team'],
+  },
 ];

@@ -27,6 +27,7 @@ import { PAINT } from './paint';
 import { PANTRY } from './pantry';
 import { PLUMBING } from './plumbing';
 import { POWER_TOOLS } from './powerTools';
+import { PRESCRIPTION_BRANDS } from './prescriptionBrands';
 import { PRESCRIPTIONS } from './prescriptions';
 import { PRODUCE } from './produce';
 import { SNACKS } from './snacks';
@@ -50,6 +51,7 @@ export const DEPARTMENTS: Department[] = [
   ...BABY_AND_PET,
   ...MEDICINES,
   ...PRESCRIPTIONS,
+  ...PRESCRIPTION_BRANDS,
   ...SUPPLEMENTS,
   ...MEDICAL_SUPPLIES,
   ...TOILETRIES,

@@ -125,4 +125,21 @@ export const LEISURE: Department[] = [
       'strategy game',
     ],
   },
+  // Science and outdoor toys
+  {
+    categories: ['other'],
+    entries: [
+      'ant farm',
+      'bug catcher',
+      'air rocket',
+      'model rocket',
+      'marble track',
+      'stilts',
+      'water park',
+      'robot pet',
+      'wind-up',
+      'bobblehead',
+      'slot machine',
+    ],
+  },
 ];

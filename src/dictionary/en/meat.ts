@@ -118,4 +118,9 @@ export const MEAT: Department[] = [
       'conch, whelks, winkles, geoduck, sea urchin, littlenecks, Dungeness, crab claws, prawn cocktail, shrimp cocktail',
     ],
   },
+  // Seafood groups
+  {
+    categories: ['grocery'],
+    entries: ['mollusks, molluscs', 'crustaceans', 'bivalves'],
+  },
 ];

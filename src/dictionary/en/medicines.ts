@@ -112,4 +112,37 @@ export const MEDICINES: Department[] = [
       'nicotine, nicotine gum, nicotine patches, Nicorette, NicoDerm, NiQuitin',
     ],
   },
+  // Drug classes
+  {
+    categories: ['pharmacy'],
+    entries: [
+      'antiemetics',
+      'anthelmintics',
+      'antipyretics',
+      'antispasmodics',
+      'anticoagulants',
+      'anticonvulsants',
+      'antihypertensives',
+      'antitussives',
+      'antipsychotics',
+      'antiparasitics',
+      'bronchodilators',
+      'sedatives',
+      'tranquilizers',
+      'mucolytics',
+      'immunosuppressants',
+      'keratolytics',
+      'styptics',
+      'counterirritants',
+      'demulcents',
+      'nutraceuticals',
+      'meal replacement shake',
+      'dietary minerals',
+    ],
+  },
+  // Named with a conjunction
+  {
+    categories: ['pharmacy'],
+    entries: ['Johnson and Johnson', 'A and D ointment', 'Smith and Nephew'],
+  },
 ];

@@ -278,4 +278,9 @@ export const PRODUCE: Department[] = [
       'arame',
     ],
   },
+  // Leaves
+  {
+    categories: ['grocery'],
+    entries: ['turnip tops', 'beet tops', 'sweetsop'],
+  },
 ];

@@ -68,4 +68,9 @@ export const SNACKS: Department[] = [
       'breath mints, Tic Tacs, Altoids, Mentos',
     ],
   },
+  // Wafers
+  {
+    categories: ['grocery'],
+    entries: ['pappadums'],
+  },
 ];

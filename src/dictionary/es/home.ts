@@ -195,4 +195,15 @@ export const HOME: Department[] = [
       'soporte para TV',
     ],
   },
+  {
+    categories: ['other'],
+    entries: [
+      'zancos',
+      'granja de hormigas',
+      'máquina tragaperras',
+      'contestador',
+      'sillón de masaje',
+      'bloques de juguete',
+    ],
+  },
 ];

@@ -220,4 +220,24 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'polvos para pies',
     ],
   },
+  // Clinical equipment and living aids
+  {
+    categories: ['pharmacy'],
+    entries: [
+      'espéculo',
+      'reanimador',
+      'batido sustitutivo',
+      'máquina de ruido blanco',
+      'tatuajes temporales, tatuajes',
+      'puntos negros',
+      'atomizador de perfume',
+      'rascador de espalda',
+      'calentador de cera',
+      'lentes oftálmicas',
+      'cadena para gafas',
+      'quitatintes',
+      'aditivos de baño',
+      'broncodilatadores',
+    ],
+  },
 ];

@@ -191,4 +191,17 @@ export const PANTRY: Department[] = [
       'glutamato',
     ],
   },
+  // Products whose name has a conjunction or a number
+  {
+    categories: ['grocery'],
+    entries: [
+      'pizza de jamón y queso',
+      'empanadas de jamón y queso',
+      'moros y cristianos',
+      'sal y vinagre',
+      '4 quesos, cuatro quesos',
+      'tres leches, 3 leches',
+      '3 delicias, tres delicias',
+    ],
+  },
 ];

@@ -27,4 +27,23 @@ export const TOPICS: Department[] = [
       'neumática, hidráulico, hidráulica, galvanizado, galvanizada, roscada, abrasiva, industrial, sumergible, solar fotovoltaico, fotovoltaico, voltaje, tensión eléctrica, electricidad, circuito, plagas, malas hierbas',
     ],
   },
+  {
+    categories: ['pharmacy'],
+    kind: 'topic',
+    entries: [
+      'oftálmico, oftálmica, óptico, espalda, cuello, rodilla, tobillo, hombro, párpados, bronceado, depilatoria, higiénico, higiénica, equilibrio, sueño, colesterol',
+    ],
+  },
+  {
+    categories: ['hardware'],
+    kind: 'topic',
+    entries: [
+      'utilitario, utilitaria, séptico, séptica, inspección, seguridad, mudanza, jardín, terraza, troncos, leñador, eléctricos industriales, rosca, presión',
+    ],
+  },
+  {
+    categories: ['other'],
+    kind: 'topic',
+    entries: ['blanco y negro'],
+  },
 ];

@@ -193,4 +193,14 @@ export const HOME: Department[] = [
       'support TV',
     ],
   },
+  {
+    categories: ['other'],
+    entries: [
+      'échasses',
+      'machine à sous',
+      'répondeur',
+      'cuissard',
+      'chaise pliante',
+    ],
+  },
 ];

@@ -207,4 +207,21 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'soin lavant',
     ],
   },
+  // Clinical equipment and living aids
+  {
+    categories: ['pharmacy'],
+    entries: [
+      'spéculum',
+      'insufflateur',
+      'téléassistance',
+      'tatouages temporaires, tatouages',
+      'tire-comédon',
+      'gratte-dos',
+      'chauffe-cire',
+      'chaîne de lunettes',
+      'presse-dentifrice',
+      'additif pour le bain',
+      'mucolytiques',
+    ],
+  },
 ];

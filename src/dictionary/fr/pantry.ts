@@ -203,4 +203,19 @@ export const PANTRY: Department[] = [
       'sumac',
     ],
   },
+  // Products whose name has a conjunction or a number
+  {
+    categories: ['grocery'],
+    entries: [
+      'ail et fines herbes',
+      'sel et vinaigre',
+      'petits pois et carottes',
+      'Michel et Augustin',
+      'Elle et Vire',
+      'Moët et Chandon',
+      '4 fromages, quatre fromages',
+      '3 fromages, trois fromages',
+      '5 baies, cinq baies',
+    ],
+  },
 ];

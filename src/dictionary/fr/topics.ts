@@ -27,4 +27,33 @@ export const TOPICS: Department[] = [
       'pneumatique, hydraulique, galvanisé, fileté, industriel, industrielle, immergé, photovoltaïque, nuisibles, mauvaises herbes',
     ],
   },
+  {
+    categories: ['pharmacy'],
+    kind: 'topic',
+    entries: [
+      'ophtalmique, optique, dos, cou, genou, langue, paupières, bronzage, épilatoire, équilibre, sommeil, cholestérol, glycémie, gingival, comédons',
+    ],
+  },
+  {
+    categories: ['hardware'],
+    kind: 'topic',
+    entries: [
+      'utilitaire, septique, inspection, sécurité, déménagement, jardin, pieux, pression, carburant',
+    ],
+  },
+  {
+    categories: ['pharmacy'],
+    kind: 'topic',
+    entries: [
+      'jour et nuit',
+      'mains et ongles',
+      'visage et corps',
+      'corps et cheveux',
+    ],
+  },
+  {
+    categories: ['other'],
+    kind: 'topic',
+    entries: ['noir et blanc'],
+  },
 ];

@@ -95,15 +95,18 @@ export function* buildLexicon({
   };
 
   const formsBySurfaceWord = new Map<string, WordForms>();
-  const registerWord = (surfaceWord: string): WordForms => {
+  const registerWord = (
+    surfaceWord: string,
+    isEveryday: boolean,
+  ): WordForms => {
     let forms = formsBySurfaceWord.get(surfaceWord);
     if (!forms) {
       const word = toLookupWord(surfaceWord);
       forms = { word, stem: toStem(word, grammar, lexicon.grammarIndex) };
       formsBySurfaceWord.set(surfaceWord, forms);
-      addSpelling(lexicon.spellingIndex, surfaceWord);
+      addSpelling(lexicon.spellingIndex, { word: surfaceWord, isEveryday });
       if (word !== surfaceWord) {
-        addSpelling(lexicon.spellingIndex, word);
+        addSpelling(lexicon.spellingIndex, { word, isEveryday });
       }
     }
     return forms;
@@ -117,7 +120,10 @@ export function* buildLexicon({
       addEmoji(lexicon, entry);
       for (const name of [entry.term, ...entry.synonyms]) {
         const surfaceWords = toSurfaceWords(name);
-        addTerm(lexicon, name, surfaceWords.map(registerWord), entry);
+        const wordForms = surfaceWords.map(word =>
+          registerWord(word, isEveryday),
+        );
+        addTerm(lexicon, name, wordForms, entry);
         addSuggestion(lexicon.suggestionIndex, {
           name,
           surfaceWords,

@@ -39,16 +39,24 @@ const measureLongestTerm = (tokens: Token[], lexicon: Lexicon): number =>
     .filter(phrase => phrase.entry && !isWeakPhrase(phrase, lexicon))
     .reduce((longest, phrase) => Math.max(longest, phrase.tokens.length), 0);
 
-/** Counts the letters of function words, verbs and product words, but no units. */
+/** Units and the words of brand names occur in every language, so they are no evidence. */
+const belongsToLanguage = (
+  { word, stem }: Token,
+  { grammarIndex, wordStatistics }: Lexicon,
+): boolean => {
+  const usage = wordStatistics.usageByStem.get(stem);
+  const isProductWord =
+    usage !== undefined && usage.asHead.total + usage.asModifier.total > 0;
+  return (
+    stem === '' ||
+    grammarIndex.shoppingVerbs.has(word) ||
+    (isProductWord && !grammarIndex.descriptors.has(word))
+  );
+};
+
 const countKnownLetters = (tokens: Token[], lexicon: Lexicon): number =>
   tokens
-    .filter(
-      token =>
-        token.stem === '' ||
-        lexicon.grammarIndex.shoppingVerbs.has(token.word) ||
-        (lexicon.wordStatistics.usageByStem.has(token.stem) &&
-          !lexicon.grammarIndex.descriptors.has(token.word)),
-    )
+    .filter(token => belongsToLanguage(token, lexicon))
     .reduce((sum, token) => sum + token.surfaceWord.length, 0);
 
 /** A correction counts when the name has no term, or when it completes a longer one. */

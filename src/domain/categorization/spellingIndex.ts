@@ -4,10 +4,17 @@ import { addToBucket } from './addToBucket';
  * Words grouped by length with their first two letters, and by length with
  * their last two. One edit leaves at least one of the two pairs unchanged.
  */
-export type SpellingIndex = Map<string, string[]>;
+export type SpellingIndex = Map<string, Spelling[]>;
+
+interface Spelling {
+  word: string;
+  isEveryday: boolean;
+}
 
 export const MIN_TYPO_WORD_LENGTH = 5;
 
+// Added to the edit cost, so that "paches" is "peaches" rather than "patches".
+const RARE_WORD_COST = 1.5;
 const LETTERS_ONLY = /^[a-z]+$/;
 
 const getBucketKeys = (word: string, length: number): string[] => [
@@ -15,12 +22,13 @@ const getBucketKeys = (word: string, length: number): string[] => [
   length + word.slice(-2),
 ];
 
-export const addSpelling = (index: SpellingIndex, word: string): void => {
+export const addSpelling = (index: SpellingIndex, spelling: Spelling): void => {
+  const { word } = spelling;
   if (word.length < MIN_TYPO_WORD_LENGTH - 1 || !LETTERS_ONLY.test(word)) {
     return;
   }
   for (const key of getBucketKeys(word, word.length)) {
-    addToBucket(index, key, word);
+    addToBucket(index, key, spelling);
   }
 };
 
@@ -68,10 +76,11 @@ export const findSpelling = (
       typedWord,
       typedWord.length + lengthChange,
     )) {
-      for (const candidate of index.get(key) ?? []) {
-        const cost = getEditCost(typedWord, candidate);
+      for (const { word, isEveryday } of index.get(key) ?? []) {
+        const cost =
+          getEditCost(typedWord, word) + (isEveryday ? 0 : RARE_WORD_COST);
         if (cost < bestCost) {
-          bestWord = candidate;
+          bestWord = word;
           bestCost = cost;
         }
       }

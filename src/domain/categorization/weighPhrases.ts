@@ -16,6 +16,8 @@ const TITLE_BRAND_WEIGHT = 1.6;
 const TITLE_OTHER_FACTOR = 1.3;
 // A food that is not the head is often only a flavour or a scent.
 const FOOD_FACTOR = 0.6;
+// A modifier that is a product is often more specific than its head: "razor case".
+const PRODUCT_MODIFIER_FACTOR = 1.5;
 const MULTIWORD_FACTOR = 1.2;
 const LATER_CLAUSE_FACTOR = 0.65;
 // From this length a name is a product title, whose last word is often no head.
@@ -89,8 +91,13 @@ export const weighPhrases = (
     if (phrase.tokens.length > 1) {
       weight *= MULTIWORD_FACTOR;
     }
-    if (!isHead && !clauses[0]?.includes(phrase)) {
+    // Spanish and French put an ordinary modifier after a preposition too.
+    const isInLaterClause =
+      lexicon.grammar.headPosition === 'last' && !clauses[0]?.includes(phrase);
+    if (!isHead && isInLaterClause) {
       weight *= LATER_CLAUSE_FACTOR;
+    } else if (!isHead && !isTitle && phrase.entry && !isFood(phrase)) {
+      weight *= PRODUCT_MODIFIER_FACTOR;
     }
     return { phrase, role, weight };
   });

@@ -76,7 +76,7 @@ const matchLeadingMultiplier: QuantityMatcher = (text, { patterns }) => {
  * rest of `text`, and is empty while the user has typed only the quantity.
  */
 export const matchLeadingQuantity: QuantityMatcher = (text, dictionary) => {
-  const { amount, count, partitive, sizeUnit } = dictionary.patterns;
+  const { isAmount, count, partitive, sizeUnit } = dictionary.patterns;
   const hasDimensions = LEADING_DIMENSIONS.test(text);
   const multiplierMatch = hasDimensions
     ? undefined
@@ -86,7 +86,7 @@ export const matchLeadingQuantity: QuantityMatcher = (text, dictionary) => {
   }
   for (const [quantity, rest] of splitAtSpaces(text).reverse()) {
     const isQuantity =
-      amount.test(quantity) ||
+      isAmount(quantity) ||
       (count.test(quantity) && !hasDimensions && !sizeUnit.test(rest));
     if (isQuantity && !isQuantityInsideTerm(quantity, rest, dictionary)) {
       return { name: rest.replace(partitive, ''), quantity };
@@ -99,8 +99,7 @@ const matchBracketedQuantity: QuantityMatcher = (text, { patterns }) => {
   const [, name, countAfter, countBefore, content] =
     BRACKETED_QUANTITY.exec(text) ?? [];
   const quantity = countAfter ?? countBefore ?? content ?? '';
-  return name &&
-    (patterns.count.test(quantity) || patterns.amount.test(quantity))
+  return name && (patterns.count.test(quantity) || patterns.isAmount(quantity))
     ? { name, quantity }
     : undefined;
 };
@@ -108,7 +107,7 @@ const matchBracketedQuantity: QuantityMatcher = (text, { patterns }) => {
 const matchTrailingAmount: QuantityMatcher = (text, { patterns }) => {
   const [name, quantity] =
     splitAtSpaces(text).find(
-      ([, right]) => DIGIT.test(right) && patterns.amount.test(right),
+      ([, right]) => DIGIT.test(right) && patterns.isAmount(right),
     ) ?? [];
   return name && quantity
     ? { name: name.replace(TRAILING_DELIMITER, ''), quantity }
@@ -137,7 +136,7 @@ export const extractQuantity = (
   part: string,
   dictionary: Dictionary,
 ): NameAndQuantity => {
-  const { amount, attributiveAmount } = dictionary.patterns;
+  const { isAmount, attributiveAmount } = dictionary.patterns;
   for (const matchQuantity of part.length > MAX_PART_LENGTH ? [] : MATCHERS) {
     const match = matchQuantity(part, dictionary);
     if (!match) {
@@ -145,7 +144,7 @@ export const extractQuantity = (
     }
     const name = stripListMarkers(match.name);
     // "6 cups" names a product; "2 lb" does not.
-    const isBareUnit = amount.test(part) && !isKnownTerm(name, dictionary);
+    const isBareUnit = isAmount(part) && !isKnownTerm(name, dictionary);
     if (
       !isBareUnit &&
       NAME_CHARACTER.test(name) &&

@@ -9,8 +9,8 @@ export interface GrammarPatterns {
   halfSuffix: RegExp;
   /** Matches exactly a number without a unit: "6", "2-3", "two". */
   count: RegExp;
-  /** Matches exactly a number with a unit: "2 lb", "a dozen". */
-  amount: RegExp;
+  /** Checks for exactly a number with a unit: "2 lb", "a dozen". */
+  isAmount: (text: string) => boolean;
   /** Matches exactly an amount that describes a product: "5 gallon". */
   attributiveAmount: RegExp;
   /** Matches the "of" at the start of the text after a quantity. */
@@ -27,28 +27,38 @@ const INTEGER = '[1-9]\\d{0,2}(?:[-–][1-9]\\d{0,2})?';
 const TIMES = '[x×*]';
 const WORD_END = '(?![a-zà-ÿ\\d])';
 
+const compareLongestFirst = (a: string, b: string): number =>
+  b.length - a.length;
+
 const compile = (source: string): RegExp => new RegExp(source, 'i');
 
 export const compileGrammarPatterns = (
   grammars: Grammar[],
 ): GrammarPatterns => {
   const joinWords = (selectWords: (grammar: Grammar) => string[]): string =>
-    `(?:${grammars.flatMap(selectWords).join('|').replace(/'/g, "['’]")})`;
+    `(?:${grammars.flatMap(selectWords).sort(compareLongestFirst).join('|').replace(/'/g, "['’]")})`;
 
   const conjunction = joinWords(grammar => grammar.conjunctions);
   const preposition = joinWords(grammar => grammar.prepositions);
   const partitive = joinWords(grammar => grammar.partitives);
   const half = joinWords(grammar => grammar.halfWords);
   const numberWord = joinWords(grammar => grammar.numberWords);
-  const article = joinWords(grammar => grammar.indefiniteArticles);
-  const collective = joinWords(grammar => grammar.collectiveNumbers);
-  const amountUnit = joinWords(grammar => grammar.amountUnits);
+  const numberWordOrArticle = joinWords(grammar => [
+    ...grammar.numberWords,
+    ...grammar.indefiniteArticles,
+  ]);
   const attributiveUnit = joinWords(grammar => grammar.attributiveUnits);
   const sizeUnit = joinWords(grammar => grammar.sizeUnits);
 
   const andHalf = `(?: ${conjunction} ${half})?`;
   const digits = `(?:${INTEGER} ?${TIMES} ?)?${NUMERAL}${andHalf}[ -]?`;
-  const number = `(?:${digits}|(?:${numberWord}|${article})${andHalf} )`;
+  const number = `(?:${digits}|${numberWordOrArticle}${andHalf} )`;
+  // Units are looked up in sets: as an alternation they take 10 ms to compile.
+  const amount = new RegExp(`^(${number})?(\\D+?)\\.?${andHalf}$`);
+  const collectiveNumbers = new Set(
+    grammars.flatMap(grammar => grammar.collectiveNumbers),
+  );
+  const amountUnits = new Set(grammars.flatMap(grammar => grammar.amountUnits));
 
   return {
     // The lookbehind also accepts a list marker directly before the word.
@@ -59,9 +69,13 @@ export const compileGrammarPatterns = (
     trailingPreposition: compile(` ${preposition} $`),
     halfSuffix: compile(`^ ${half}${WORD_END}`),
     count: compile(`^(?:${INTEGER}|${numberWord})$`),
-    amount: compile(
-      `^(?:${number}?${collective}|${number}${amountUnit}\\.?)${andHalf}$`,
-    ),
+    isAmount: text => {
+      const [, numberText, unit = ''] = amount.exec(text.toLowerCase()) ?? [];
+      return (
+        collectiveNumbers.has(unit) ||
+        (numberText !== undefined && amountUnits.has(unit))
+      );
+    },
     attributiveAmount: compile(`^(?:[2-9]|\\d\\d+)[ -]?${attributiveUnit}$`),
     partitive: compile(`^${partitive}(?: |(?<=['’]))`),
     sizeUnit: compile(

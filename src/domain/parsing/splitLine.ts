@@ -42,12 +42,12 @@ const separatesItems = (
   textAfter: string,
   dictionary: Dictionary,
 ): boolean => {
-  const { amount, count, halfSuffix, trailingPreposition } =
+  const { isAmount, count, halfSuffix, trailingPreposition } =
     dictionary.patterns;
   const leadingText = stripListMarkers(textBefore);
   const isInsideNumber =
     halfSuffix.test(textAfter) &&
-    (count.test(leadingText) || amount.test(leadingText));
+    (count.test(leadingText) || isAmount(leadingText));
   // In "tubo en Y", the letter names a shape.
   const isLetterName =
     conjunction.length === 1 && trailingPreposition.test(textBefore);

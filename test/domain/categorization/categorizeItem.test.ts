@@ -137,6 +137,11 @@ describe('head nouns', () => {
     ['en', 'eyelash tape', 'pharmacy'],
   ]);
 
+  testCategories('adds the store of a product that modifies the head', [
+    ['en', 'mouthwash dispenser', 'pharmacy'],
+    ['de', 'Rollstuhlrampe', 'pharmacy'],
+  ]);
+
   testCategories('lets "toy" outrank the head', [
     ['en', 'toy hammer', 'other'],
     ['es', 'martillo de juguete', 'other'],
@@ -233,6 +238,8 @@ describe('typing errors', () => {
     ['fr', 'dentifrise', 'pharmacy'],
   ]);
 
+  testCategories('prefers an everyday word', [['en', 'paches', 'grocery']]);
+
   testCategories('corrects a word that completes a longer phrase', [
     ['en', 'compresion socks', 'pharmacy'],
   ]);
@@ -253,6 +260,7 @@ describe('typing errors', () => {
 describe('languages', () => {
   testCategories('searches the active language first', [
     ['fr', 'pain', 'grocery'],
+    ['fr', 'pain pour maman', 'grocery'],
     ['en', 'pain', 'pharmacy'],
     ['de', 'Hose', 'other'],
     ['en', 'hose', 'hardware'],

@@ -39,6 +39,8 @@ test.each<[Language, string, string, string]>([
   ['en', 'Two onions', 'onions', 'Two'],
   ['en', 'a couple of limes', 'limes', 'a couple'],
   ['en', 'a loaf of bread', 'bread', 'a loaf'],
+  ['en', 'half a pound of ham', 'ham', 'half a pound'],
+  ['en', 'a half gallon milk', 'milk', 'a half gallon'],
   ['en', '3 cans of tuna', 'tuna', '3 cans'],
   ['en', '500g flour', 'flour', '500g'],
   ['en', '2 lbs. ground beef', 'ground beef', '2 lbs.'],

@@ -73,6 +73,14 @@ test.each([
   expect(split(text)).toEqual(expected);
 });
 
+test.each<[Language, string]>([
+  ['es', 'pizza de jamón y queso'],
+  ['de', 'Erbsen und Möhren'],
+  ['fr', 'fromage ail et fines herbes'],
+])('keeps a dictionary phrase whole in %s: %s', (language, text) => {
+  expect(split(text, language)).toEqual([text]);
+});
+
 test.each(['chocolate and milk', 'salt and pepper', 'shampoo and conditioner'])(
   'splits the two products of %s',
   text => {
