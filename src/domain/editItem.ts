@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ListContext } from './addItems';
 import { categorizeItem } from './categorization/categorizeItem';
 import { haveSameCategories, type Category } from './category';
-import { indexItemsByName } from './itemQueries';
+import { indexItemsByName, isUnsorted } from './itemQueries';
 import { buildOverride, findOverrideCategories } from './overrides';
 import { formatName } from './parsing/formatName';
 import {
@@ -32,7 +32,7 @@ export const MAX_TEXT_LENGTHS: Record<keyof ItemText, number> = {
   note: MAX_NOTE_LENGTH,
 };
 
-const createTextSchema = (field: keyof ItemText): z.ZodType<string, string> =>
+const createTextSchema = (field: keyof ItemText): z.ZodType<string> =>
   z
     .string()
     .refine(
@@ -44,7 +44,7 @@ const createTextSchema = (field: keyof ItemText): z.ZodType<string, string> =>
 export const createItemTextSchema = (
   item: Item,
   items: Iterable<Item>,
-): z.ZodType<ItemText, ItemText> => {
+): z.ZodType<ItemText, z.ZodTypeDef, ItemText> => {
   const otherOpenItems = indexItemsByName(items, 'open');
   otherOpenItems.delete(item.normName);
   return z.object({
@@ -91,6 +91,15 @@ export const planItemEdit = (
 ): ListRecord[] => {
   const { overrides, origin } = context;
   const derived = categorizeRenamedItem(item, edit.name, context);
+  const hasEditedCategories = !haveSameCategories(
+    edit.categories,
+    derived.categories,
+  );
+  // With the source set to `user`, only an empty list still marks the item as unsorted.
+  const staysUnsorted =
+    isUnsorted(item) &&
+    !hasEditedCategories &&
+    haveSameCategories(edit.categories, ['other']);
   const editedItem = stampUserChange<Item>(
     {
       ...item,
@@ -98,17 +107,13 @@ export const planItemEdit = (
       normName: normalizeName(edit.name),
       quantity: edit.quantity.trim() || undefined,
       note: edit.note.trim() || undefined,
-      categories: edit.categories,
+      categories: staysUnsorted ? [] : edit.categories,
       emoji: derived.emoji,
       catSource: 'user',
     },
     origin,
   );
 
-  const hasEditedCategories = !haveSameCategories(
-    edit.categories,
-    derived.categories,
-  );
   const inheritsOverride =
     editedItem.normName !== item.normName &&
     findOverrideCategories(overrides, item.normName) !== undefined;

@@ -24,6 +24,16 @@ export const expireItems = (
       stampAutomaticChange({ ...item, status: 'deleted' }, deviceId),
     );
 
+/** Expiry barely advances `updatedAt`, so a purchase counts as deleted from its expiry time. */
+const getDeletionTime = (record: ListRecord): number =>
+  Math.max(
+    Date.parse(record.updatedAt),
+    record.kind === 'item' && record.purchasedAt
+      ? getExpiryTime(record.purchasedAt)
+      : 0,
+  );
+
 export const isTombstoneExpired = (record: ListRecord, time: number): boolean =>
   isRecordDeleted(record) &&
-  addHours(record.updatedAt, TOMBSTONE_RETENTION_HOURS).getTime() <= time;
+  addHours(getDeletionTime(record), TOMBSTONE_RETENTION_HOURS).getTime() <=
+    time;

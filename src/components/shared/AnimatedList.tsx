@@ -30,8 +30,19 @@ const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };
 
 const IsAnimatingContext = createContext(false);
 
-const AnimatedCell = (props: ViewProps): ReactElement => (
-  <Animated.View {...props} {...(use(IsAnimatingContext) && CELL_ANIMATIONS)} />
+/** The fades own a cell's opacity. FlashList needs it only for sticky headers. */
+const omitOpacity = (style: ViewProps['style']): ViewProps['style'] => {
+  const layoutStyle = { ...StyleSheet.flatten(style) };
+  delete layoutStyle.opacity;
+  return layoutStyle;
+};
+
+const AnimatedCell = ({ style, ...viewProps }: ViewProps): ReactElement => (
+  <Animated.View
+    {...viewProps}
+    {...(use(IsAnimatingContext) && CELL_ANIMATIONS)}
+    style={omitOpacity(style)}
+  />
 );
 
 const getRowKey = (row: { key: string }): string => row.key;

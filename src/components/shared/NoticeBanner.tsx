@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Accent } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
@@ -33,10 +34,8 @@ export const NoticeBanner = ({
         <Icon size={20} color={accent.color} />
       </View>
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite" style={styles.text}>
-          <AppText variant="labelStrong" color={accent.color}>
-            {title}
-          </AppText>
+        <View style={styles.text}>
+          <AlertText text={title} variant="labelStrong" color={accent.color} />
           {body && <AppText variant="caption">{body}</AppText>}
         </View>
         {action && (

@@ -10,6 +10,7 @@ import {
 import { useColors } from '../../hooks/useColors';
 import { radii, spacing } from '../../theme/layout';
 import { typography } from '../../theme/typography';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 
 interface TextFieldProps extends TextInputProps {
@@ -51,14 +52,7 @@ export const TextField = ({
         ]}
       />
       {error && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="label"
-          color={colors.danger.color}
-        >
-          {error}
-        </AppText>
+        <AlertText text={error} variant="label" color={colors.danger.color} />
       )}
     </View>
   );

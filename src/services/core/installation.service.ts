@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Persistence } from './persistence.service';
 
 const INSTALLATION_KEY = 'installation';
@@ -7,7 +7,8 @@ const STORAGE_SCHEMA_VERSION = 1;
 
 const installationSchema = z.object({
   schemaVersion: z.number(),
-  deviceId: z.string(),
+  // The version must be readable even if a later version changes the other fields.
+  deviceId: z.string().optional().catch(undefined),
 });
 
 /** Returns this installation's device id, creating it on first launch. */
@@ -23,7 +24,7 @@ export const loadDeviceId = async (
       `Stored schemaVersion=${installation.schemaVersion} is newer than the supported version ${STORAGE_SCHEMA_VERSION}`,
     );
   }
-  if (installation) {
+  if (installation?.deviceId) {
     return installation.deviceId;
   }
   const deviceId = createUuid();

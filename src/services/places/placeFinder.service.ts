@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import { STORE_CATEGORIES } from '../../domain/category';
 import type { operations } from '../../types/api';
 import type { PlaceFinder } from './places.types';
 
@@ -11,6 +12,9 @@ export const createPlaceFinder = (httpClient: AxiosInstance): PlaceFinder => ({
       params: { lat, lon, r: radiusM },
       signal,
     });
-    return response.data.stores;
+    // A newer server can return a category that this version cannot show.
+    return response.data.stores.filter(store =>
+      STORE_CATEGORIES.includes(store.category),
+    );
   },
 });
