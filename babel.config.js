@@ -19,8 +19,6 @@ module.exports = api => {
       ],
       // zod uses `export * as`.
       '@babel/plugin-transform-export-namespace-from',
-      // The Intl.PluralRules polyfill uses static class blocks.
-      '@babel/plugin-transform-class-static-block',
       // The worklets plugin must be last.
       'react-native-worklets/plugin',
     ],

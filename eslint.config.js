@@ -29,6 +29,11 @@ const restrictImports = (files, patterns) => ({
             allowTypeImports: true,
             message: 'Metro does not tree-shake: import the single module.',
           },
+          {
+            regex: '^zod$',
+            message:
+              'Import zod/v3: without tree-shaking, version 4 is five times as large.',
+          },
           ...patterns,
         ],
       },

@@ -6,7 +6,6 @@ const transformedPackages = [
   '@shopify',
   '@noble',
   '@scure',
-  '@formatjs',
   '@hookform',
   'lucide-react-native',
   'react-error-boundary',

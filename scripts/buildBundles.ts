@@ -59,6 +59,8 @@ const buildBundle = (platform: string): number => {
     '-emit-binary',
     '-O',
     '-w',
+    // As in android/app/build.gradle and ios/scripts/hermesc.sh.
+    '-fstrip-function-names',
     '-output-source-map',
     `-out=${bytecodePath}`,
     bundlePath,

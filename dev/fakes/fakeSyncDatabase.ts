@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { compareVersions } from '../../src/domain/mergeRecords';
 import {
   SyncHttpError,
@@ -13,11 +13,11 @@ const PAGE_SIZE = 500;
 const batchSchema = z
   .array(
     z.object({
-      id: z.guid(),
-      updatedAt: z.iso.datetime({ precision: 3, offset: true }),
+      id: z.string().uuid(),
+      updatedAt: z.string().datetime({ precision: 3, offset: true }),
       deviceId: z.string().regex(/^[ -~]{1,64}$/),
       isDeleted: z.boolean(),
-      payload: z.base64().max(4096),
+      payload: z.string().base64().max(4096),
     }),
   )
   .max(MAX_PUSH_RECORDS);

@@ -5,7 +5,10 @@ import type { AppServices } from '../../src/services/core/appServices';
 import { createHttpClient } from '../../src/services/core/httpClient';
 import { createPlaceFinder } from '../../src/services/places/placeFinder.service';
 import type { PlaceFinder } from '../../src/services/places/places.types';
-import type { SyncClient } from '../../src/services/sync/sync.types';
+import type {
+  StreamEvent,
+  SyncClient,
+} from '../../src/services/sync/sync.types';
 import { createSyncClient } from '../../src/services/sync/syncClient.service';
 import {
   createFakeServices,
@@ -72,7 +75,7 @@ export const createPreviewServices = (
 
   const httpClient = createHttpClient(apiUrl);
   const realPlaceFinder = createPlaceFinder(httpClient);
-  const realSyncClient = createSyncClient(httpClient, EventSource);
+  const realSyncClient = createSyncClient(httpClient, EventSource<StreamEvent>);
 
   const placeFinder: PlaceFinder = {
     findNearbyStores: async (...parameters) => {

@@ -1,14 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { CATEGORIES } from './category';
 
 export const MAX_NOTE_LENGTH = 200;
 
-const timestampSchema = z.iso.datetime({ precision: 3 });
+const timestampSchema = z.string().datetime({ precision: 3 });
 const categoriesSchema = z.array(z.enum(CATEGORIES));
 
 const itemSchema = z.object({
   kind: z.literal('item'),
-  id: z.guid(),
+  id: z.string().uuid(),
   name: z.string().min(1),
   normName: z.string().min(1),
   quantity: z.string().optional(),
@@ -42,7 +42,7 @@ export type ListRecord = Item | UserOverride;
 /** Keeps unknown fields, so that data from a newer app version survives an edit. */
 export const listRecordSchema: z.ZodType<ListRecord> = z.discriminatedUnion(
   'kind',
-  [itemSchema.loose(), overrideSchema.loose()],
+  [itemSchema.passthrough(), overrideSchema.passthrough()],
 );
 
 /** Returns the identity of `record` on this device. */

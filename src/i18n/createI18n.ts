@@ -1,9 +1,5 @@
 // Hermes lacks Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/de.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
-import '@formatjs/intl-pluralrules/locale-data/fr.js';
+import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 import type { Language } from '../domain/language';
 import { de } from './locales/de';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { CATEGORIES, type Category } from '../domain/category';
 import type { Item } from '../domain/records';

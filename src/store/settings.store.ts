@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { LANGUAGES, type Language } from '../domain/language';
 import type { AppServices } from '../services/core/appServices';
@@ -6,11 +6,13 @@ import type { Persistence } from '../services/core/persistence.service';
 
 const SETTINGS_KEY = 'settings';
 
-export const RADIUS_OPTIONS_M = [50, 100, 200] as const;
+const radiusSchema = z.union([z.literal(50), z.literal(100), z.literal(200)]);
+
+export const RADIUS_OPTIONS_M = radiusSchema.options.map(({ value }) => value);
 
 // An invalid field falls back to its default and leaves the other fields intact.
 const settingsSchema = z.object({
-  radiusM: z.literal(RADIUS_OPTIONS_M).catch(100),
+  radiusM: radiusSchema.catch(100),
   aiEnabled: z.boolean().catch(true),
   language: z.enum(['system', ...LANGUAGES]).catch('system'),
   isLocalOnlyNoticeDismissed: z.boolean().catch(false),

@@ -1,8 +1,10 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from './appServices';
 
 const WRITE_RETRY_DELAY_MS = 3000;
+
+type Schema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
 
 export interface WriteStatus {
   hasWriteError: boolean;
@@ -12,11 +14,11 @@ export interface WriteStatus {
 export interface Persistence {
   writeStatus: StoreApi<WriteStatus>;
   /** Returns undefined for a missing or invalid value. Rejects if storage cannot be read. */
-  readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined>;
+  readValue<T>(key: string, schema: Schema<T>): Promise<T | undefined>;
   /** Reads every key that starts with `prefix`. Invalid values are counted and left on disk. */
   readValues<T>(
     prefix: string,
-    schema: z.ZodType<T>,
+    schema: Schema<T>,
   ): Promise<{ values: T[]; invalidCount: number }>;
   /** Starts writing `values` at once. A value of undefined removes its key. */
   writeValues(values: Record<string, unknown>): void;
@@ -26,7 +28,7 @@ export interface Persistence {
 
 const parseValue = <T>(
   text: string | null,
-  schema: z.ZodType<T>,
+  schema: Schema<T>,
 ): T | undefined => {
   try {
     return text === null ? undefined : schema.parse(JSON.parse(text));

@@ -5,7 +5,7 @@ import {
 } from 'axios';
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { EventSourceOptions } from 'react-native-sse';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { components } from '../../types/api';
 import {
   SyncHttpError,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Persistence } from '../core/persistence.service';
 
@@ -9,7 +9,7 @@ const metadataSchema = z.object({
   /** The key that the local records and `cursor` belong to. */
   keyFingerprint: z.string().nullable().catch(null),
   cursor: z.string().nullable().catch(null),
-  lastSyncAt: z.iso.datetime().nullable().catch(null),
+  lastSyncAt: z.string().datetime().nullable().catch(null),
   hasOtherDevices: z.boolean().catch(false),
   /** The user linked by code, so sync needs no cloud account. */
   isLinkedByCode: z.boolean().catch(false),

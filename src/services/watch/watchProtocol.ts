@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { STORE_CATEGORIES } from '../../domain/category';
 import { LANGUAGES } from '../../domain/language';
 
@@ -14,8 +14,8 @@ const MAX_TIME = Date.UTC(9000, 0);
 
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 /** Milliseconds since the Unix epoch. */
-const timeSchema = z.int().min(0).max(MAX_TIME);
-const countSchema = z.int().min(0);
+const timeSchema = z.number().int().min(0).max(MAX_TIME);
+const countSchema = z.number().int().min(0);
 const categorySchema = z.enum(STORE_CATEGORIES);
 const version = z.literal(WATCH_PROTOCOL_VERSION);
 
@@ -118,7 +118,7 @@ export const buildErrorReply = (reason: ErrorReply['reason']): ErrorReply => ({
   reason,
 });
 
-const envelopeSchema = z.looseObject({ version: z.int() });
+const envelopeSchema = z.object({ version: z.number().int() }).passthrough();
 
 /** Returns the message in `json`, or the reply that refuses it. */
 export const parseWatchMessage = (json: string): WatchMessage | ErrorReply => {

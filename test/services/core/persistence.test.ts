@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createFakeStorage } from '../../../dev/fakes/fakeStorage';
 import { waitForDelay } from '../../../dev/fakes/waitForDelay';
 import { createPersistence } from '../../../src/services/core/persistence.service';
