@@ -48,9 +48,6 @@
       #root [dir] input {
         outline: none;
       }
-      textarea:placeholder-shown {
-        white-space: nowrap;
-      }
 
       .workbench {
         display: flex;

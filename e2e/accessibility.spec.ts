@@ -120,11 +120,14 @@ test('with Reduce Motion, a check starts no animation', async ({ page }) => {
   await openDevice(page);
   await typeLine(page, 'milk, eggs');
   await page.evaluate(() =>
-    addEventListener('animationstart', () => (document.title = 'animated')),
+    addEventListener(
+      'animationstart',
+      () => (document.body.dataset.hasAnimated = 'true'),
+    ),
   );
 
   await getCheckbox(page, 'Milk').click();
   await getButton(page, /^Milk, Clears/).waitFor();
 
-  await expect(page).toHaveTitle('Hereabouts preview');
+  await expect(page.locator('body')).not.toHaveAttribute('data-has-animated');
 });

@@ -46,10 +46,7 @@ const setScenario =
   driver =>
     driver.changeScenario(changes);
 const press =
-  (
-    getName: (text: SceneDriver['text']) => string,
-    role?: 'checkbox' | 'radio',
-  ): Step =>
+  (getName: (text: SceneDriver['text']) => string, role?: 'radio'): Step =>
   driver =>
     driver.press(getName(driver.text), role);
 const fill =
@@ -79,9 +76,9 @@ const openPairingLink: Step = ({ page }) =>
   openLink(page, `hereabouts://link?code=${generatePairingCode()}`);
 const checkInStore =
   (key: keyof SceneDriver['names']): Step =>
-  async ({ press: pressControl, page, names, text }) => {
+  async ({ page, names, text }) => {
     await page.getByText(text.nearby.otherStores).waitFor();
-    await pressControl(names[key], 'checkbox');
+    await page.getByRole('checkbox', { name: names[key] }).last().click();
   };
 const addCorrections: Step = async ({ addItems, editItem, names: n }) => {
   await addItems(`${n.unknown}, ${n.stamps}`);

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceText } from '../utils/announceText';
 
 /** Has the screen reader speak `message` on mount and whenever it changes. */
 export const useAnnouncement = (message: string): void => {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announceText(message);
   }, [message]);
 };

@@ -18,8 +18,10 @@ export const useOpenScreen = (): OpenScreen => {
   const { listView } = useRuntime();
   return useCallback(
     (name, params) => {
-      Keyboard.dismiss();
-      listView.getState().setEditing(false);
+      if (name !== 'List') {
+        Keyboard.dismiss();
+        listView.getState().setEditing(false);
+      }
       navigation.dispatch(state => {
         const [listRoute] = state.routes;
         const routes =

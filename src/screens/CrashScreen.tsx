@@ -7,6 +7,7 @@ import { ActionButton } from '../components/shared/ActionButton';
 import { BottomBar } from '../components/shared/BottomBar';
 import { MessageView } from '../components/shared/MessageView';
 import { ScrollContent } from '../components/shared/ScrollContent';
+import { StatusBarSpacer } from '../components/shared/StatusBarSpacer';
 import { useColors } from '../hooks/useColors';
 
 interface CrashScreenProps {
@@ -25,6 +26,7 @@ export const CrashScreen = ({
   return (
     <>
       <StatusBar barStyle={colors.isDark ? 'light-content' : 'dark-content'} />
+      <StatusBarSpacer />
       <ScrollContent>
         <MessageView
           icon={LifeBuoy}

@@ -7,9 +7,12 @@ export interface ListViewState {
   isEditing: boolean;
   /** The item that the List scrolls to and highlights. */
   highlightedItemId: string | null;
+  /** The item whose details are open, which the List marks when both are visible. */
+  selectedItemId: string | null;
   setDraftText(draftText: string): void;
   setEditing(isEditing: boolean): void;
   highlightItem(itemId: string | null): void;
+  selectItem(itemId: string | null): void;
 }
 
 export type ListViewStore = StoreApi<ListViewState>;
@@ -19,7 +22,9 @@ export const createListViewStore = (): ListViewStore =>
     draftText: '',
     isEditing: true,
     highlightedItemId: null,
+    selectedItemId: null,
     setDraftText: draftText => set({ draftText }),
     setEditing: isEditing => set({ isEditing }),
     highlightItem: highlightedItemId => set({ highlightedItemId }),
+    selectItem: selectedItemId => set({ selectedItemId }),
   }));

@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announceText } from './announceText';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -10,5 +10,5 @@ export interface ToastContent {
 
 export const showToast = (content: ToastContent): void => {
   Toast.show({ props: content, visibilityTime: TOAST_DURATION_MS });
-  AccessibilityInfo.announceForAccessibility(content.message);
+  announceText(content.message);
 };

@@ -30,7 +30,7 @@ export const getCheckboxLabels = (state?: { checked: boolean }) =>
 
 export const getAnnouncements = () =>
   jest
-    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
     .mock.calls.map(([message]) => message);
 
 export const findAncestor = (

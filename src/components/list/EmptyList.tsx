@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useQuickAdd } from '../../hooks/useQuickAdd';
 import { useRuntime } from '../../hooks/useRuntime';
 import { spacing } from '../../theme/layout';
@@ -21,12 +22,15 @@ export const EmptyList = (): ReactElement => {
   const { listView } = useRuntime();
   const { t } = useTranslation();
   const addLine = useQuickAdd();
+  const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <ScrollContent>
       <ListNotices />
       <MessageView
-        illustration={!isKeyboardVisible && <BagIllustration />}
+        illustration={
+          !isKeyboardVisible && !isShortWindow && <BagIllustration />
+        }
         title={t('list.emptyTitle')}
         body={t('list.emptyBody')}
       >

@@ -47,7 +47,7 @@ export const ListHeader = ({ openCount }: ListHeaderProps): ReactElement => {
       style={[
         styles.header,
         {
-          paddingTop: insets.top + spacing.s,
+          paddingTop: insets.top + spacing.xs,
           backgroundColor: colors.header,
           backgroundImage: colors.headerGradient,
         },
@@ -56,16 +56,9 @@ export const ListHeader = ({ openCount }: ListHeaderProps): ReactElement => {
       <View style={styles.topRow}>
         <View style={styles.title}>
           {hasTitle ? (
-            <>
-              <AppText
-                role="heading"
-                variant="wordmark"
-                color={colors.onHeader}
-              >
-                {t('common.appName')}
-              </AppText>
-              <ListSummary openCount={openCount} />
-            </>
+            <AppText role="heading" variant="wordmark" color={colors.onHeader}>
+              {t('common.appName')}
+            </AppText>
           ) : (
             <QuickAddField />
           )}
@@ -83,14 +76,18 @@ export const ListHeader = ({ openCount }: ListHeaderProps): ReactElement => {
           onPress={() => openScreen('Settings')}
         />
       </View>
-      {hasTitle && <QuickAddField />}
+      {hasTitle && (
+        <>
+          <ListSummary openCount={openCount} />
+          <QuickAddField />
+        </>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   header: {
-    gap: spacing.m,
     padding: spacing.l,
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,

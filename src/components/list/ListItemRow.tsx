@@ -49,7 +49,8 @@ export const ListItemRow = memo(
     );
     const isHighlighted = useStore(
       listView,
-      state => state.highlightedItemId === itemId,
+      state =>
+        state.highlightedItemId === itemId || state.selectedItemId === itemId,
     );
     if (!item) {
       return null;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useColors } from '../../hooks/useColors';
 import { useRuntime } from '../../hooks/useRuntime';
+import { spacing } from '../../theme/layout';
 import { SYNC_ICONS } from '../../theme/syncIcons';
 import { AppText } from '../shared/AppText';
 
@@ -43,5 +44,11 @@ export const ListSummary = ({ openCount }: ListSummaryProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: -spacing.xs,
+    marginBottom: spacing.m,
+  },
 });

@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -35,7 +36,10 @@ export const QuickAddField = (): ReactElement => {
   // Not on blur: a hardware keyboard must be able to move focus to the suggestions.
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidHide', () => {
-      inputRef.current?.blur();
+      // Android's Back hides the keyboard but leaves the field focused.
+      if (Platform.OS === 'android') {
+        inputRef.current?.blur();
+      }
       setEditing(false);
     });
     return () => subscription.remove();
@@ -52,7 +56,10 @@ export const QuickAddField = (): ReactElement => {
         value={draftText}
         onChangeText={text => {
           setDraftText(text);
-          setEditing(true);
+          // iOS commits an autocorrection after the field has lost focus.
+          if (inputRef.current?.isFocused()) {
+            setEditing(true);
+          }
         }}
         onFocus={() => setEditing(true)}
         onSubmitEditing={event => addLine(event.nativeEvent.text)}

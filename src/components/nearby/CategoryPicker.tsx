@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { STORE_CATEGORIES, type StoreCategory } from '../../domain/category';
 import { useColors } from '../../hooks/useColors';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { radii, spacing } from '../../theme/layout';
 import { joinLabelParts } from '../../utils/joinLabelParts';
@@ -23,11 +24,15 @@ export const CategoryPicker = ({
 }: CategoryPickerProps): ReactElement => {
   const colors = useColors();
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const items = useStore(useRuntime().records, state => state.items);
   const openItems = [...items.values()].filter(item => item.status === 'open');
 
   return (
-    <ScrollView contentContainerStyle={styles.picker}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.picker}
+    >
       <View style={styles.header}>
         <AppText role="heading" variant="heading">
           {t('nearby.pickerTitle')}
@@ -49,9 +54,13 @@ export const CategoryPicker = ({
               <SpringPressable
                 label={joinLabelParts(name, countText)}
                 onPress={() => onSelect(category)}
-                style={[styles.option, { borderColor: colors.border }]}
+                style={[
+                  styles.option,
+                  isShortWindow && styles.shortOption,
+                  { borderColor: colors.border },
+                ]}
               >
-                <ItemTile category={category} />
+                <ItemTile category={category} size={isShortWindow ? 32 : 40} />
                 <View style={styles.optionText}>
                   <AppText variant="action">{name}</AppText>
                   <AppText variant="caption" isSecondary>
@@ -90,6 +99,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.card,
+  },
+  shortOption: {
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.s,
+    borderRadius: radii.field,
   },
   optionText: { flexShrink: 1 },
 });

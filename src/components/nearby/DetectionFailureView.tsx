@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { DetectionFailure } from '../../services/places/detection.service';
 import { showToast } from '../../utils/showToast';
@@ -40,13 +41,15 @@ export const DetectionFailureView = ({
   const { services, settings } = useRuntime();
   const colors = useColors();
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const radiusM = useStore(settings, state => state.radiusM);
   const title = t(`nearby.failure.${failure}.title`);
   useAnnouncement(title);
 
   return (
     <MessageView
-      icon={FAILURE_ICONS[failure]}
+      // Above the picker, a short window has room only for the text and its action.
+      icon={isShortWindow ? undefined : FAILURE_ICONS[failure]}
       title={title}
       body={
         isRough

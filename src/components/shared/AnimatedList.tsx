@@ -111,6 +111,7 @@ export const AnimatedList = <Row extends { key: string }>({
         keyExtractor={getRowKey}
         CellRendererComponent={AnimatedCell}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={() => setIsAnimating(false)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

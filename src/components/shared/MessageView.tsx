@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Accent } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface MessageViewProps {
   icon?: LucideIcon;
@@ -30,16 +29,16 @@ export const MessageView = ({
   children,
 }: MessageViewProps): ReactElement => {
   const colors = useColors();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.message}>
-      <View style={styles.picture}>
+    <View style={[styles.message, isShortWindow && styles.shortMessage]}>
+      <View style={[styles.picture, !isShortWindow && styles.spacedPicture]}>
         {illustration}
         {icon && (
           <IconTile
             icon={icon}
             accent={accent ?? colors.brand}
-            size={height < SHORT_WINDOW_HEIGHT ? 72 : 112}
+            size={isShortWindow ? 56 : 112}
             isRound
           />
         )}
@@ -66,6 +65,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.l,
   },
-  picture: { alignItems: 'center', marginBottom: spacing.m },
+  shortMessage: { paddingTop: spacing.s, paddingHorizontal: spacing.l },
+  picture: { alignItems: 'center' },
+  spacedPicture: { marginBottom: spacing.m },
   actions: { marginTop: spacing.m, gap: spacing.s },
 });

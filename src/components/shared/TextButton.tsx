@@ -10,6 +10,8 @@ interface TextButtonProps {
   /** The accessible name, where `text` is not enough out of context. */
   label?: string;
   color?: string;
+  /** False keeps the press even if a parent claims the touch for a drag. */
+  isCancelable?: boolean;
   onPress: () => void;
 }
 
@@ -17,11 +19,17 @@ export const TextButton = ({
   text,
   label = text,
   color,
+  isCancelable,
   onPress,
 }: TextButtonProps): ReactElement => {
   const colors = useColors();
   return (
-    <SpringPressable label={label} onPress={onPress} style={styles.button}>
+    <SpringPressable
+      label={label}
+      cancelable={isCancelable}
+      onPress={onPress}
+      style={styles.button}
+    >
       <AppText variant="labelStrong" color={color ?? colors.brand.color}>
         {text}
       </AppText>

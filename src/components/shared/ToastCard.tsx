@@ -27,6 +27,8 @@ export const ToastCard = ({
         <TextButton
           text={t('common.undo')}
           color={colors.toastAction}
+          // The toast's swipe would take over the touch after 2 pt of movement.
+          isCancelable={false}
           onPress={() => {
             onHide();
             onUndo();

@@ -5,6 +5,7 @@ import { CategoryPicker } from '../../components/nearby/CategoryPicker';
 import { MessageView } from '../../components/shared/MessageView';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScrollContent } from '../../components/shared/ScrollContent';
+import { StatusBarSpacer } from '../../components/shared/StatusBarSpacer';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 
 /** Fills the detail pane of a wide window while nothing is selected. */
@@ -13,7 +14,7 @@ export const OverviewScreen = (): ReactElement => {
   const openScreen = useOpenScreen();
   return (
     <ScreenLayout
-      header={null}
+      header={<StatusBarSpacer />}
       footer={
         <CategoryPicker
           onSelect={category => openScreen('Nearby', { category })}
