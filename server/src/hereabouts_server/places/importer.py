@@ -82,7 +82,7 @@ def _create_import(engine: Engine, region: str) -> int:
 def _split_into_batches(
     new_stores: Iterable[Store], sort_buffer_size: int
 ) -> Iterator[list[Store]]:
-    """Yield batches of neighbouring stores, which change few pages of the index on `cell`."""
+    """Yield batches of neighbouring stores, which change few pages of the lookup index."""
     store_iterator = iter(new_stores)
     while buffer := list(islice(store_iterator, sort_buffer_size)):
         buffer.sort(key=lambda store: compute_cell(store.box.lat, store.box.lon))

@@ -2,7 +2,17 @@
 
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, Column, Double, ForeignKey, Integer, SmallInteger, Table, Text
+from sqlalchemy import (
+    BigInteger,
+    Column,
+    Double,
+    ForeignKey,
+    Index,
+    Integer,
+    SmallInteger,
+    Table,
+    Text,
+)
 
 from hereabouts_server.database import metadata
 
@@ -33,7 +43,7 @@ stores = Table(
         "import_id", ForeignKey(store_imports.c.id, ondelete="CASCADE"), nullable=False, index=True
     ),
     # The grid cell of the centre; see geometry.compute_cell.
-    Column("cell", BigInteger, nullable=False, index=True),
+    Column("cell", BigInteger, nullable=False),
     Column("provider_place_id", Text, nullable=False),
     Column("name", Text, nullable=False),
     Column("category", Text, nullable=False),
@@ -44,4 +54,18 @@ stores = Table(
     Column("lon", Double, nullable=False),
     Column("half_height", Double, nullable=False),
     Column("half_width", Double, nullable=False),
+    # A covering index: a lookup reads a few adjacent pages instead of one table page for each row.
+    Index(
+        "ix_stores_lookup",
+        "cell",
+        "import_id",
+        "provider_place_id",
+        "category_rank",
+        "category",
+        "name",
+        "lat",
+        "lon",
+        "half_height",
+        "half_width",
+    ),
 )

@@ -35,7 +35,22 @@ def upgrade() -> None:
         sa.Column("half_width", sa.Double, nullable=False),
     )
     op.create_index("ix_stores_import_id", "stores", ["import_id"])
-    op.create_index("ix_stores_cell", "stores", ["cell"])
+    op.create_index(
+        "ix_stores_lookup",
+        "stores",
+        [
+            "cell",
+            "import_id",
+            "provider_place_id",
+            "category_rank",
+            "category",
+            "name",
+            "lat",
+            "lon",
+            "half_height",
+            "half_width",
+        ],
+    )
 
 
 def downgrade() -> None:
