@@ -35,6 +35,8 @@ export const BUILDING: Department[] = [
       'Kleister',
       'Spachtelmasse, Füllmasse, Ausgleichsmasse, Moltofill',
       'Kitt',
+      'Farbmuster, Säure, Salzsäure, Ätzmittel, Salmiakgeist, Ammoniak, Xylol, Staubbindetuch, Flächenstreicher, Teppichpolsterung',
+      'Entroster, Entfetter, Graffitientferner, Entgrauer, Porenfüller, Verkieselung, Kontaktspray, Retuschierstift, Fass, Fässer, Ölfass',
     ],
   },
   {
@@ -184,6 +186,10 @@ export const BUILDING: Department[] = [
       'Fliesenspiegel',
       'Montagepaste, Lötpaste',
       'Isoliermatte, Schilfmatte, Gittermatte',
+      'Punktfundament, Sparren, Pfette, Unterzug, Bahnschwelle, Trennmittel, Fließmittel, Porenbeton, Lehm, Naturstein, Mauerkrone',
+      'Bitumenbahn, Dachbahn, Schweißbahn, Unterspannbahn, Noppenbahn, Ortgang, Kehlblech, Schneefang, Laubfang, Regensammler, Wetterfahne, Gaube, Randstreifen, Antirutschstreifen, Akustikpaneel, Schattiernetz, Geotextil',
+      'Wetterschenkel, Türblatt, Türflügel, Fensterflügel, Viertelstab, Hohlkehle, Abhänger, Treppenwange, Steigeisen, Eckschutz, Rammschutz, Handsender, Schmutzfangmatte, Vertäfelung',
+      'Abtönkonzentrat, Abtönfarbe, Dispersion, Klarlack, Schellack, Anlauger, Isoliergrund, Effektfarbe, Farbfächer, Farbeimer',
     ],
   },
   {

@@ -77,6 +77,7 @@ export const ELECTRICAL: Department[] = [
       'Downlight',
       'Kronleuchter',
       'Elektromaterial',
+      'Codetastatur, Codeschloss, Zutrittskarte, Transponder, Zutrittskontrolle, Fingerabdruckleser, Laderegler, Sammelschiene, Isolator, Blitzableiter, Varistor, Drossel, Frequenzumrichter, Umrichter, Endschalter, Drehknopf, Not-Aus, Zugentlastung, Kabelbrücke, Blinddeckel',
     ],
   },
   {

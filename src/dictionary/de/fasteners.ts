@@ -103,6 +103,10 @@ export const FASTENERS: Department[] = [
       'Kloben',
       'Netz',
       'Band, Bänder',
+      'Seegerring, Stellring, Gardinenringe, Zurrring, Flügelmutter, Madenschraube, Wirbel, Tau, Leine, Reepschnur, Umreifung, Knotenblech, Flachdübel, Exzenter, Passfeder',
+      'Langschild, Stoßblech, Sturmhaken, Stellfuß, Dietrich, Saugnapf',
+      'Schrankknöpfe, Schrankknopf, Schubladenknopf',
+      'Briefeinwurf, Kugelkette, Rollenkette, Rändelknopf, Rändelknöpfe, Sterngriff, Schwingungsdämpfer, Kugelgelenk, Gabelkopf',
     ],
   },
   {

@@ -67,9 +67,11 @@ export const GRAMMAR: Grammar = {
     {
       categories: ['other'],
       phrases: parseList(`
-        spielzeug, puppe, puppen, lego, kostüm, plüsch`),
+        spielzeug, puppe, puppen, lego, kostüm, plüsch, audio, tv, pc, cpu,
+        computer, laptop, notebook, drucker, handy, smartphone, iphone, hdmi,
+        ethernet, netzwerk, edv, multimedia`),
       exceptions: parseList(`
-        hunde, katzen`),
+        hunde, katzen, batterien, kleber, reiniger, schrauben`),
     },
     {
       categories: ['pharmacy'],
@@ -85,7 +87,8 @@ export const GRAMMAR: Grammar = {
     system, systeme, stück, zutaten, mittel, mischung, mischungen, dose,
     flasche, glas, beutel, tüte, rolle, werkzeug, gerät, utensilien, pulver,
     paste, platte, stange, scheiben, würfel, hilfe, hilfsmittel, elemente,
-    vorrichtung, schutz`),
+    vorrichtung, schutz,
+    kopf, köpfe, block, blöcke, box, boxen, etui, hülle, einsatz, einsätze`),
   descriptors: parseList(`
     schwarz, weiß, grau, rot, blau, grün, gelb, groß, klein, mini, natur,
     holz, metall, stahl, plastik, kunststoff, baumwolle, herren, damen,

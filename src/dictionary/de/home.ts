@@ -177,6 +177,13 @@ export const HOME: Department[] = [
       'Soundkarte',
       'Display',
       'Elektronik',
+      'Klappbett, Klappstuhl, Klapptisch, Schlafzimmergarnitur, Sitzgarnitur, Polstergarnitur, Essgruppe, Sitzgruppe, Stuhlauflage, Wandregal, Wandboard, Sofabeine, Stuhlbeine, Bettfüße, Tischgestell, Bettgestell, Bettrahmen, Kücheninsel, Raumtrenner, Pult, Highboard, Hollywoodschaukel, Wickeltisch, Esszimmerstuhl',
+      'Access Point, Switch, Dockingstation, Kühlkörper, Wärmeleitpaste, Eingabestift, Touchpad, Platine, Leiterplatte, Schaltkreis, Mikrocontroller, Halbleiter, Transistor, Druckkopf, Druckköpfe',
+      'Mischpult, Equalizer, Vorverstärker, Megafon, Sender, Tuner, Satellitenschüssel, Radarwarner, GPS-Tracker, Freisprechanlage, Fax, Plotter, Filament, Kameraakku, Monitorhalterung, Objektivfilter',
+      'Gartenmöbel, Büromöbel, Polstermöbel, Schlafsofa, Ecksofa, Stehpult, Couchtisch, Beistelltisch, Esstisch, Terrassentisch, Gartentisch, Gartenstuhl, Gartenstühle, Bürostuhl, Hochstuhl, Liegestuhl, Etagenbett, Hochbett, Barhocker, Eckschrank, Kleiderschrank, Schiebetürenschrank, Schiebetürenschränke, Relaxsessel, Ohrensessel, Gartenliege, Sonnenliege',
+      'Glasfaserkabel, Antennenkabel, Speichermodul, Ziffernblock, Registrierkasse, Kartenterminal, Funksprechgerät, Funk',
+      'Sofa mit Schlaffunktion, modulares Sofa, antike Möbel',
+      'Blickschutzfilter, Speicherstick, Speicherlaufwerk',
     ],
   },
   {

@@ -141,6 +141,8 @@ export const LEISURE: Department[] = [
       'Trillerpfeife',
       'Stoppuhr',
       'Fahrradschloss, Fahrradlicht, Fahrradklingel',
+      'Schaumstoffbausteine, Magnetbausteine, Holzklötze, Murmelbahn, Spielbrett, Zaubertafel, Maltafel, Spielbogen, Spieltunnel, Spielturm, Klettergerüst, Hüpfstab, Flummi, Diabolo, Bumerang, Sandförmchen, Stapelbecher, Steckspiel, Abakus, Xylofon, Rakete, Raumschiff, Dinosaurier, Schwert, Zauberstab, Greifling',
+      'Teeservice, Kinderküche, Nachziehtier, Kinderwerkbank, Arztkoffer',
     ],
   },
 ];

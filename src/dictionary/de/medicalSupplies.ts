@@ -143,6 +143,13 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'Wundreiniger',
       'Alkoholtupfer, Isopropanol',
       'Pflegehilfsmittel',
+      '👓 Brille, Brillenfassung, Brillengestell, Brillenetui, Gleitsichtgläser, Brillenbügel, Sehhilfe, Farblinsen, Linsenbehälter',
+      'Haltegürtel, Transfergurt, Gleitmatte, Rutschbrett, Betttisch, Bettgalgen, Stehtrainer, Drehkissen, Stillkissen, Badewannenkissen, Keilkissen, Venenkissen, Badebrett, Esshilfe, Griffverdickung, Toilettenstützgestell',
+      'Reflexhammer, Ophthalmoskop, Laryngoskop, Dermatoskop, Audiometer, Ultraschallgerät, Caliper, Diagnostikleuchte, Autoklav, Nadelhalter, Spuckbeutel, Brechbeutel, Sondennahrung, Ernährungssonde, Glukosesensor',
+      'Kompressionsärmel, Armstrumpf, Igelball, Antistressball, Therapieband, Balancekissen, Akupressurband, Notfallarmband, Moxa, Gehörschutzstöpsel',
+      'Liebeskugeln, Beckenbodentrainer, Penisring, Vibrator, Lecktücher, Pessar, Retainer, Aligner, Zahnspange, Blutstiller',
+      'Transportstuhl, Transportstühle, Aufstehsessel, Beinheber, Dosierlöffel, Dosierbecher, Trachealkanüle, Wärmewickel, Eispackung, Fangopackung, Moorkissen, Körnerkissen, Lendenkissen, Reisekissen, Erwachsenenlätzchen, Thrombosestrümpfe, Riechsalz, Hot Stones, Gewichtsdecke, Fußsprudelbad, Schuherhöhung',
+      'Drainagebeutel, Sekretbeutel, Sitzerhöhung, Magnetarmband, Spangendose, Nagelkorrekturspange, Nagelspange, Fußwärmer, Tablettenmörser, Pillenbox, Anti-Scheuer-Stick, Sockenanzieher, Strumpfanzieher',
     ],
   },
   {

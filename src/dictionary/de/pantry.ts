@@ -199,6 +199,8 @@ export const PANTRY: Department[] = [
       'Ananasringe',
       'Lauchstange, Selleriestange',
       'Hähnchenstreifen, Putenstreifen',
+      'Mohnsamen, Sesamsamen, Senfsamen',
+      'Emmer, Sorghum, Amarant, Hopfen, Weinstein, Panade',
     ],
   },
   {

@@ -170,6 +170,13 @@ export const PERSONAL_CARE: Department[] = [
       'Pflegestift',
       'Warzenstift, Riechstift, Inhalierstift',
       'Pflegeset',
+      'Kulturbeutel, Kulturtasche, Reiseflaschen, Schlupflid-Tape, Körperglitzer, Konturpalette, Lip Plumper, Gua Sha, Gua-Sha-Stein, Dermaroller, Komedonenquetscher',
+      'Nagelschablonen, Nagelspitzen, Nagelfolie, Nagelschmuck, Nagelpolierer, Nagellampe, Nagelstudio, Polierfeile, Acrylpulver, Aufbaugel, Rosenholzstäbchen, Paraffinbad',
+      'Strähnchenhaube, Strähnenfolie, Färbeschale, Färbepinsel, Übungskopf, Dutt, Duttkissen, Haarteil, Toupet, Haarreif, Papilloten, Kreppeisen, Welleneisen, Diffusor, Ansatzspray, Kaschierer, Perückenkleber, Perückenständer',
+      'Streichriemen, Scherfolie, IPL-Gerät, Wachsspatel, Patschuli, Hamamelis, Hydrolat, Seifendose, Waschstück',
+      'Naturschwamm, Naturschwämme, Konjacschwamm, Heizwickler, Eisroller, Abteilklammern, Effilierschere, Modellierschere, Taschenspiegel, Handspiegel, Vergrößerungsspiegel, Sandblattfeile, Glasfeile, Deokristall, Blenderpinsel, Nagelstift, Nagelbad, Nagelpinsel, Nagelformer',
+      'Wärmehaube, Trockenhaube, Schlafhaube, Badeperlen, Badehandschuh, Puderdose, Zuckerpaste, Lockenaktivator, Zopfgummi, Schlankheitstee',
+      'Badeset, Badegeschenkset, Haarglitzer, Bitterlack, Nageletui, Tonerde, Linsensauger, Notrufanhänger, Sonnenclip, Sportlernahrung, Nagelstempel, Nagelpulver',
     ],
   },
 ];

@@ -96,6 +96,8 @@ export const PLUMBING: Department[] = [
       'Abzug, Abluft',
       'Luftauslass, Auslass',
       'Hanf',
+      'Schwimmerkugel, Wanddurchführung, Kreuzstück, Doppelnippel, Sinkkasten, Schachtdeckel, Saugkorb, Schmutzfänger, Rückflussverhinderer, Ableiter, PEX, Heizschlange',
+      'Umsteller, Brausearm, Spülglocke, Entkalkungsanlage, Kaminhaube, Kamineinsatz, Schamotte',
     ],
   },
   {
@@ -121,6 +123,7 @@ export const PLUMBING: Department[] = [
       'Luftreiniger',
       'Dunstabzugshaube',
       'Gasflasche, Propangas, Gas',
+      'Zünder, Zündflamme, Funkenschutz, Schürhaken, Holzkorb, Nachtspeicher, Wärmerückgewinnung, Luftkühler',
     ],
   },
 ];

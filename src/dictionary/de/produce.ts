@@ -121,6 +121,7 @@ export const PRODUCE: Department[] = [
       'Bohnenkraut',
       'Beifuß',
       'Kräuter der Provence',
+      'Taro, Chayote, Mispeln, Cherimoya',
     ],
   },
   {

@@ -28,7 +28,7 @@ export const SNACKS_DRINKS: Department[] = [
       'Salzstangen',
       'Cracker',
       'Grissini',
-      'Müsliriegel, Schokoriegel, Proteinriegel, Fruchtriegel, Nussriegel',
+      'Müsliriegel, Schokoriegel, Fruchtriegel, Nussriegel',
       '🍪 Cookies',
       '🍫 Pralinen, Konfekt',
       '🍫 Milka, Ritter Sport, Toblerone',

@@ -112,4 +112,9 @@ export const SUPPLEMENTS: Department[] = [
       'Abtei, Tetesept',
     ],
   },
+  // Sports nutrition
+  {
+    categories: ['pharmacy', 'grocery'],
+    entries: ['Eiweißriegel, Energieriegel, Energiegel', 'Proteinriegel'],
+  },
 ];

@@ -169,6 +169,14 @@ export const TOOLS: Department[] = [
       'Bohrspitze',
       'Aufsatz',
       'Schaft',
+      'Anfasgerät, Kantenfräse, Nutfräse, Dickenhobel, Fügemaschine, Honwerkzeug, Läppmaschine, Sickenmaschine, Rundbiegemaschine, Tafelschere, Kantenanleimer, Grabenfräse, Flügelglätter, Tapetenablöser, Absauganlage, Spanabscheider, Zyklonabscheider',
+      'Dechsel, Stockhammer, Spaltkeil, Zugmesser, Ziehmesser, Hobeleisen, Hohleisen, Schnitzeisen, Stichel, Döpper, Schneidkluppe, Sappie, Wendehaken, Zugeisen, Schlagklotz, Eisstößer, Nahtroller, Andrückroller, Stachelwalze, Klüpfel, Dorn',
+      'Zentrierspitze, Körnerspitze, Lünette, Morsekegel, Spindel, Wendeschneidplatte, Drehmeißel, Spannpratze, Schiebestock, Kopierring, Kopierhülse, Begrenzer, Tiefenanschlag',
+      'Schleifleinen, Strahlmittel, Korund, Polierhaube, Polierfilz, Schwabbelscheibe',
+      'Maschinentisch, Arbeitstisch, Maschinenständer, Rollenbock, Unterstellbock, Holster, Schubladeneinlage, Kleinteilemagazin',
+      'Schweißzusatz, dritte Hand, Acetylen, Argon',
+      'Stammwender, Handwagen, Präzisionsmesser, Bastelmesser, Hubtisch, Staubsack, Fugenschwamm, Fliesenschwamm, Tropfschale, Gelenkarm, Kardangelenk, Magnetkehrer, Werkzeugmaschine, Reißschiene',
+      'Steinknacker, Mutternsprenger, Nadelentroster, Teilewäscher, Kehrmaschine, Scheuersaugmaschine, Einscheibenmaschine, Lammfellhaube, Messspitze, Schutzhaube, Vorsatzscheibe, Werkstattkran, Rangierheber, Kettenzug, Rundschlinge, Aufnahmedorn, Knebel',
     ],
   },
   {
@@ -219,6 +227,9 @@ export const TOOLS: Department[] = [
       'Balkenfinder, Sucher',
       'Anzeiger',
       'Sonde',
+      'Markierkreide, Signierkreide, Tieflochmarker, Markierspray, Markierfahnen, Tachymeter, Totalstation, Endmaß, Maßstab, Haarlineal, Stangenzirkel, Gradmesser',
+      'Vakuummeter, Ohmmeter, Wattmeter, Refraktometer, Viskosimeter, Anemometer, Dosimeter, Pyrometer, Endoskop, Stroboskop, Datenlogger, Wägezelle, Kranwaage, Thermoelement, Analysator, Indikator',
+      'Bedienfeld, Gießform, Betonform, Pflasterform, Verkehrskegel, Konvexspiegel, Aufsammler, Kombimaschine, Spritzschutz, Schließarm, Taubenspikes',
     ],
   },
   {
@@ -247,6 +258,7 @@ export const TOOLS: Department[] = [
       'Visier',
       'Absperrung, Leitkegel',
       'Poller',
+      'Warnschutzjacke, Anstoßkappe, Arbeitsschürze, Überschuhe, Höhensicherung, Arbeitsplatzmatte, Bindemittel, Ölbindemittel, Auffangwanne, Verkehrsspiegel, Bremsschwelle, Fluchtleiter, Pylone',
     ],
   },
 ];

@@ -77,6 +77,8 @@ export const WORKSHOP: Department[] = [
       'Bewässerungsuhr',
       'Hygrostat',
       'Plattform',
+      'Kurbelwelle, Pleuel, Kolben, Schwungrad, Nockenwelle, Zündspule, Aktuator, Stellantrieb, Servomotor, Rotor, Stator, Kettenrad, Simmerring, Kurbel',
+      'Zweitaktöl, Getriebeöl, Diesel, Kerosin, Graphit, Kühlschmierstoff, Kaltreiniger, Bremsenreiniger',
     ],
   },
 ];

@@ -16,6 +16,7 @@ export const BABY_AND_PET: Department[] = [
       'nappy sacks, Diaper Genie',
       'baby cream, baby bath, baby soap, Aveeno Baby, Mustela, Baby Dove, Honest Company, Hello Bello, Millie Moon, Little Swimmers, Easy Ups, DryNites, Boogie Wipes, Nuby, Munchkin',
       'infant formula, follow-on milk, formula powder, Nutramigen, Alimentum, HiPP, SMA, bottle sterilizer, sterilising tablets, changing liners, baby supplies',
+      'diaper cream, nappy cream, rash cream, Desitin, Sudocrem, Bepanthen, Butt Paste, Triple Paste',
     ],
   },
   {
@@ -30,7 +31,6 @@ export const BABY_AND_PET: Department[] = [
     categories: ['pharmacy'],
     emoji: '👶',
     entries: [
-      'diaper cream, nappy cream, rash cream, Desitin, Sudocrem, Bepanthen, Butt Paste, Triple Paste',
       'gripe water, gas drops, colic drops, Mylicon, Infacol',
       'teething gel, teething tablets',
       'nasal aspirator, NoseFrida, bulb syringe',

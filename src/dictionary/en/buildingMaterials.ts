@@ -26,6 +26,7 @@ export const BUILDING_MATERIALS: Department[] = [
     categories: ['hardware'],
     entries: [
       'drywall, Sheetrock, plasterboard, gypsum, wallboard, cement board, backer board, Durock',
+      'plaster',
       'joint compound, compound, drywall mud, drywall tape, corner bead, ceiling texture, wall texture, plaster of Paris, patching plaster, finishing plaster, stucco, render',
       'ceiling tiles, ceiling grid, ceiling medallion, ceiling',
       'insulation, batts, Rockwool, foam board, Owens Corning, vapor barrier, house wrap, radiant barrier, pipe wrap, lagging',
@@ -65,6 +66,7 @@ export const BUILDING_MATERIALS: Department[] = [
       'chicken wire, hardware cloth, mesh, barbed wire',
       'roll roofing, roofing roll, roof tiles, roof patch, roof boot, pipe boot, ice and water shield, EPDM, starter strip, snow guard, GAF, gutter cover, gutter screen, gutter scoop, leaf guard, downspout extension, rain chain, J-channel, weatherboard, clapboard, LP SmartSide, trim coil',
       'deck board, deck tiles, rail kit, railing kit, post sleeve, post skirt, post anchor, post spike, mail post, sign post, metal post, steel post, vinyl post, porch post, gate post, end post, U-post, post driver, top rail, tension band, tension bar, gravel board, feather edge, palings, stair nose, staircase, stairway, fence roll, wire roll, welded wire, poultry netting, electric fence, privacy screen, Fiberon, Veranda',
+      'balustrade, cupola, pediment, portico, sash weight, roof hatch, roof walkway, parapet, scupper, egress window, transom, sidelight, muntin, mullion, astragal',
     ],
   },
   // Doors and windows

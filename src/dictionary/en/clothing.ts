@@ -79,6 +79,7 @@ export const CLOTHING: Department[] = [
       '⌚ watch, wristwatch, watch band, watch strap',
       'diamond, pearls, gemstone',
       'stud earrings, diamond studs, nose stud, nose ring, ear cuff, cuff, signet, solitaire, cameo, amulet, rosary, dog tags, birthstone, sapphire, emerald, ruby, amethyst, opal, topaz, zirconia, moissanite, sterling silver, chronograph, Rolex, Seiko, Casio, Timex, Swarovski, Pandora',
+      'toe rings',
     ],
   },
   // Brands
@@ -127,6 +128,7 @@ export const CLOTHING: Department[] = [
       'Coach bag',
       'Amazon Essentials',
       'Primark',
+      'Jerzees, Van Heusen, Izod, Saxx, Bombas, Darn Tough, Baleaf, CRZ Yoga, Coofandy, Ekouaer, Zesica, Cupshe, Dokotoo',
     ],
   },
   // Small accessories

@@ -71,6 +71,7 @@ export const ELECTRONICS: Department[] = [
       'Elgato',
       'MSI',
       'AMD',
+      'Tozo, Soundcore, Amazfit, Ailun, JETech, Moko, Fintie, ESR, Supcase, Mpow, Aukey, Baseus, Sabrent, PNY, Lexar, Gigabyte, EVGA, NZXT, Noctua, Redragon, Keychron, PowerA, 8BitDo, BenQ, ViewSonic, Sceptre, Insignia, Onkyo, Polk Audio, Edifier, Behringer, Focusrite, Neewer, SmallRig, Synology, Ubiquiti, Arris',
     ],
   },
   // Components and office devices

@@ -12,6 +12,8 @@ export const ERRANDS: Department[] = [
       "Kroger, Safeway, Albertsons, Publix, Wegmans, Whole Foods, Trader Joe's, Aldi, Lidl, H-E-B, Meijer, Food Lion, Stop and Shop, ShopRite, Hy-Vee, WinCo, Ralphs, Vons, Fred Meyer, Harris Teeter, Giant Eagle, Winn-Dixie, Hannaford, H Mart, QFC",
       "Costco, Sam's Club",
       "Tesco, Sainsbury's, Asda, Morrisons, Waitrose, Co-op, Loblaws, Sobeys, Woolworths, Coles",
+      "TJs, BJ's, Piggly Wiggly, Price Chopper, Market Basket, King Soopers, Jewel-Osco, Schnucks, Stater Bros, Smart and Final, Save-A-Lot, Grocery Outlet, Raley's, Food 4 Less, Ingles, Weis, Acme Market, Ocado, Instacart, IGA, No Frills",
+      'Thanksgiving shopping, weekly shop, coupons, Redbox',
     ],
   },
   {
@@ -170,6 +172,7 @@ export const ERRANDS: Department[] = [
       'large bills',
       'Visa card, Mastercard',
       'Amex, American Express',
+      '20s, fifties, break a hundred, change PIN, reset PIN, activate card, renew CD, CD rates, refinancing, refi, payoff, lien release, cosign, ACH, bounced check, British pounds, rupees, cashback, 529 plan, ISA, premium bonds, rollover',
     ],
   },
   // Things to send
@@ -191,6 +194,7 @@ export const ERRANDS: Department[] = [
       'international stamps',
       'postage meter',
       'shipping scale',
+      'Xmas cards, thank yous, RSVP, birth announcements, graduation announcements, overnight documents, held mail, postage due, rebate, Zappos return, Poshmark, Etsy order, Mercari, Stitch Fix, Netflix DVD, prepaid label, pen pal',
     ],
   },
 ];

@@ -88,6 +88,8 @@ export const FURNITURE: Department[] = [
       'Steelcase',
       'West Elm',
       'Pottery Barn',
+      'Nathan James, Yaheetech, Winsome, Prepac, South Shore, Bush Furniture, Ameriwood, Novogratz, DHP, Homcom, Costway, Giantex, Tribesigns, Hoobro, Cubiker, Flexispot, GTRacing, Lucid Mattress, Delta Children, Storkcraft, Bedsure, Utopia Bedding',
+      'patio table, massage recliner, crib rails, TV wall mount',
     ],
   },
   // Parts and special furniture

@@ -39,6 +39,7 @@ export const GARDEN: Department[] = [
       'asters, astilbe, alyssum, calibrachoa, campanula, canna, caladium, coneflower, coreopsis, cyclamen, daisies, daylily, delphinium, dianthus, foxglove, freesia, fuchsia, gladiolus, hellebore, heuchera, hollyhock, lantana, liriope, lupine, mandevilla, milkweed, nasturtium, phlox, portulaca, primrose, ranunculus, rudbeckia, sedum, snapdragons, snowdrops, sunflowers, verbena, vinca, violas, yarrow, allium, amaryllis',
       'bougainvillea, buddleia, forsythia, honeysuckle, oleander, privet, spirea, viburnum, weigela, euonymus, nandina, loropetalum, crape myrtle, dogwood, redbud, cypress, yew, thuja',
       'alocasia, anthurium, bromeliad, calathea, croton, dieffenbachia, echeveria, fiddle leaf fig, hoya, kalanchoe, peperomia, sansevieria, schefflera, yucca plant, African violet, bare root, Proven Winners, Costa Farms',
+      'garden mums',
     ],
   },
   // Garden tools and containers

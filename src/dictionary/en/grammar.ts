@@ -55,7 +55,7 @@ export const GRAMMAR: Grammar = {
     stock up, restock, replace, remember, don't forget, go, stop by, stop at,
     run to, visit, drop off, out of, low on, must, price, return, exchange,
     apply for, ask about, sign up for, look into, research, try, renew,
-    get rid of`),
+    get rid of, pickup, p/u, swap, rent a, pick out, stop for, head to`),
   choreVerbs: parseList(`
     call, email, text, clean, clean out, clean up, tidy, mow, study, schedule,
     organize, read, write, practice, cancel, empty, fold, unload, plan,
@@ -75,7 +75,7 @@ export const GRAMMAR: Grammar = {
     {
       categories: ['post_office'],
       phrases: parseList(`
-        mail, post, ship`),
+        mail, post, ship, fedex`),
       exceptions: parseList(`
         facebook, instagram, online, blog, ad, workout, cap, anchor, base,
         light, lamp, cereal, driver, puller, level, bracket, surgery, shave`),

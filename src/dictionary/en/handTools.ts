@@ -131,6 +131,15 @@ export const HAND_TOOLS: Department[] = [
       'sink waste',
       'key cover',
       'strap buckle',
+      'lift table, spill kit, oil absorbent, eye nuts, load binder, glass lifter, darby, groover',
+    ],
+  },
+  // Tool and building brands
+  {
+    categories: ['hardware'],
+    entries: [
+      'Neiko, Mechanix Wear, NoCry, Wells Lamont, Ironclad, Pyramex, Ergodyne, Radians, MSA Safety, Workpro, Horusdy, Sunex, Capri Tools, Lisle, Eklind, Swanson Tool, Empire Level, Zircon, Franklin Sensors, iGaging, Woodpeckers, Powertec, Rockler, Milescraft, Whiteside, Bora, Rikon, Grizzly Industrial, SawStop, Mirka, Norton Abrasives, Gator Finishing, Forney, Lincoln Electric, YesWelder, Weller, Hakko, Ingersoll Rand, Campbell Hausfeld, Greenlee, Ideal Industries, Surebonder, Goldblatt, QEP, Rubi, Hyde Tools, Little Giant, Louisville Ladder, ToughBuilt, Veto Pro Pac',
+      'Cerrowire, Enbrighten, Kasa, Sunco, Maxxima, Torchstar, Lepro, Luxrite, Juno Lighting, Globe Electric, Minka-Aire, Casablanca Fan, Harbor Breeze, Project Source, ReliaBilt, Utilitech, Home Decorators Collection, Design House, Franklin Brass, Gatco, Ravinte, Homdiy, Cosmas, Probrico, Hickory Hardware, Emtek, Weiser, Frost King, M-D Building, Marazzi, Merola, Jeffrey Court, Bruce Hardwood, Roppe, Art3d, RoomMates, NuWallpaper, Ekena, Teks, Camco, Aqua Crest, Waterdrop, APEC Water, Aquasana, Keeney, Plumb Pak, Saniflo, Tushy, Bemis, Swiss Madison, Liftmaster, Chamberlain',
     ],
   },
 ];

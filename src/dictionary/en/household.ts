@@ -4,7 +4,7 @@ import type { Department } from '../../domain/department';
 export const HOUSEHOLD: Department[] = [
   // Laundry
   {
-    categories: ['grocery'],
+    categories: ['grocery', 'pharmacy'],
     emoji: '🧺',
     entries: [
       'detergent, laundry, laundry soap, laundry pods, laundry powder, laundry liquid, washing liquid, laundry capsules, laundry sanitizer',
@@ -17,7 +17,7 @@ export const HOUSEHOLD: Department[] = [
   },
   // Dishwashing
   {
-    categories: ['grocery'],
+    categories: ['grocery', 'pharmacy'],
     entries: [
       'dishwasher tablets, dishwasher tabs, dishwasher pods, dishwasher soap, dishwasher salt, dishwashing, dish liquid, dish spray',
       'rinse aid, Jet-Dry',
@@ -93,6 +93,7 @@ export const HOUSEHOLD: Department[] = [
       'paper products, paper goods, tissue box, Scott towels, Puffs tissues, Scotties, Cushelle',
       'baking liners, air fryer liners, parchment sheets, foil sheets, deli paper, beeswax wraps, vacuum seal bags, FoodSaver, produce bags, bread bags, treat bags, ice bags, tea filters, bag clips, chip clips',
       'disposable bowls, plastic bowls, foam plates, foam cups, party cups, portion cups, disposable cutlery, takeout containers, deli containers, meal prep containers, GladWare, pie tins, lollipop sticks, popsicle sticks',
+      'garbage liners, oven liners, cake boards, roasting bags, steamer bags',
     ],
   },
   // General merchandise
@@ -156,5 +157,10 @@ export const HOUSEHOLD: Department[] = [
   {
     categories: ['grocery', 'hardware'],
     entries: ['409, 409 cleaner', '20 Mule Team'],
+  },
+  // Barbecue fuel and pests
+  {
+    categories: ['grocery', 'hardware'],
+    entries: ['mouse problem'],
   },
 ];

@@ -123,6 +123,7 @@ export const LEISURE: Department[] = [
       'foam darts',
       'party game',
       'strategy game',
+      'Joyin, Exploding Kittens, National Geographic Kids, Educational Insights, ThinkFun, Asmodee, PicassoTiles, Battat, Baby Einstein, Bright Starts, Infantino, Lamaze, Manhattan Toy, Aurora World, Wild Republic, Bruder, Maisto, Traxxas, Tamiya, Revell, Bandai, McFarlane, NECA, Jazwares, Zuru, Moose Toys, Baby Alive, Rainbow High, Monster Jam, Razor Scooter, Klutz, Creativity for Kids, prefilled eggs',
     ],
   },
   // Science and outdoor toys
@@ -140,6 +141,7 @@ export const LEISURE: Department[] = [
       'wind-up',
       'bobblehead',
       'slot machine',
+      'fuse beads, styling head',
     ],
   },
 ];

@@ -23,6 +23,7 @@ export const MEALS: Department[] = [
       "leftovers, takeaway, takeout, meal deal, picnic food, canapés, tapas, mezze, hors d'oeuvres, party platter, cheese platter, fruit platter, deli tray",
       'beef Wellington, toad in the hole, bubble and squeak, coq au vin, bourguignon, cacciatore, parmigiana, piccata, gratin, dauphinoise, rösti, colcannon, poutine, étouffée, hush puppies, cabbage rolls, golabki, khachapuri, khinkali, piroshki',
       'rice bowl, burrito bowl, poke bowl, acai bowl, noodle bowl, pasta bake, stir fry kit, dinner kit, chicken and dumplings',
+      'sandwich fixings, taco fixings, fixins, rotisserie, BBQ stuff, packed lunch, Easter basket stuff, cheese board, charcuterie board, MRE, Thanksgiving, cookie decorating kit, gingerbread house kit',
     ],
   },
   // Latin American, African and Middle Eastern

@@ -10,6 +10,7 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'first aid, first aid kit',
       'gauze, gauze pads, gauze roll, sterile pads, non-stick pads',
       'wound dressing, wound wash, wound care, wound, hydrocolloid, Tegaderm, foam dressing, sterile dressing',
+      '🩹 sticking plaster, blister plaster, corn plaster',
       'medical tape, surgical tape, first aid tape, micropore tape, paper tape, bandage tape',
       'athletic tape, sports tape, kinesiology tape, KT Tape',
       'Steri-Strips, butterfly closures, liquid bandage, styptic pencil',
@@ -124,7 +125,6 @@ export const MEDICAL_SUPPLIES: Department[] = [
   {
     categories: ['pharmacy', 'hardware'],
     entries: [
-      '🩹 plasters',
       'ear plugs',
       'disposable gloves, latex gloves, nitrile gloves, vinyl gloves',
       'N95, N95 mask',
@@ -175,6 +175,8 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'retainer case',
       'shaving bowl, shaving mug',
       'razor strop',
+      'adult bibs, bed trapeze, bed ladder, bed cradle, lift chair, seat assist, pivot disc, slide sheet, positioning wedge, heel boot, hip kit, plate guard, adaptive utensils, feeding cup, bathing cap, hair washing basin, call button, talking clock',
+      'pulse monitor, vein finder, tuning fork, goniometer, ophthalmoscope, laryngoscope, tracheal tube, airway, IV pole, IV set, exam table, exam paper, autoclave, sterilization pouches, scalpel blades, biohazard bags, snore guard, lens inserter, lens remover, glasses frames, eyeglass frames, blue light glasses, kegel exerciser, pelvic floor trainer, vibrator, toothpaste squeezer, lady products, birth pool',
     ],
   },
   // Clinical equipment and living aids
@@ -222,6 +224,14 @@ export const MEDICAL_SUPPLIES: Department[] = [
       'body paint',
       'blackhead extractor',
       'tongue blade',
+    ],
+  },
+  // Health brands
+  {
+    categories: ['pharmacy'],
+    entries: [
+      "iHealth, Vive Health, Hugo Mobility, HurryCane, NOVA Medical, DMI, Dynarex, Covidien, Cardinal Health, Littmann, Welch Allyn, Zacurate, Easy@Home, Pregmate, Loop Earplugs, Bodyprox, Bauerfeind, DonJoy, McDavid, Incrediwear, Physix, Truform, ZenToes, Dr Frederick's, Profoot, Theragun, HoMedics, TheraBand, Sunbeam Heating Pad, GoodSense, Basic Care, Equate",
+      "NOW Foods, Nutricost, Solaray, Source Naturals, Country Life, Bluebonnet, Gaia Herbs, Herb Pharm, Himalaya, Host Defense, Sports Research, Nature's Plus, Nature's Answer, Rainbow Light, Zhou, Horbäach, NatureWise, BulkSupplements, Double Wood, Designs for Health, Metagenics, Integrative Therapeutics, Standard Process, Enzymedica, NeoCell, Youtheory, Ancient Nutrition, Physician's Choice, Optimum Nutrition, Dymatize, MuscleTech, Cellucor, Isopure, BSN, Hum Nutrition",
     ],
   },
 ];

@@ -146,6 +146,7 @@ export const PANTRY: Department[] = [
     categories: ['grocery'],
     entries: [
       'Kirkland, Great Value, Good and Gather, Simple Truth, Market Pantry, Private Selection, Signature Select',
+      "Happy Belly, Member's Mark, Amazon Fresh",
     ],
   },
   // Starches, cultures and decorations
@@ -165,6 +166,17 @@ export const PANTRY: Department[] = [
       'food hamper',
       'gift basket',
       'ice cream novelties',
+    ],
+  },
+  // Pantry, drink and snack brands
+  {
+    categories: ['grocery'],
+    entries: [
+      "DaVinci Gourmet, Skinny Mixes, Lakanto, Whole Earth, SweetLeaf, Pyure, Navitas, Nutiva, Terrasoul, Hoosier Hill, Judee's, BetterBody, PBfit, LorAnn, Nielsen-Massey, Satin Ice, AmeriColor, Chefmaster, Guittard, Callebaut, Valrhona, Enjoy Life, ChocZero, SmartSweets, YumEarth, Albanese, Brach's, Spangler",
+      "Paldo, Ottogi, Annie Chun's, Marukan, Mizkan, Glico, Meiji, Calbee, MTR, Tasty Bite, Ziyad, La Preferida, De La Rosa, Pulparindo, Siete",
+      "Augason Farms, Mountain House, ReadyWise, Bear Creek, Slap Ya Mama, Frontier Co-op, Spicewalla, Diamond Crystal, G Hughes, Walden Farms, Bachan's, Truff, Yellowbird, Nature Nate's, Stonewall Kitchen, DeLallo, Kettle and Fire, Safe Catch",
+      "Birch Benders, Cascadian Farm, Purely Elizabeth, Catalina Crunch, Palmini, Glutino, Voortman, Lenny and Larry's, Bobo's, Sahale, Mauna Loa, Oh Nuts, Whisps, LesserEvil, Late July, Zapp's, Chomps, Old Trapper, Oberto, GimMe, Sensible Portions, Stretch Island",
+      'Kicking Horse, Community Coffee, Black Rifle, Four Sigmatic, Stash Tea, Numi, Vahdam, Ahmad Tea, Ito En, Hint Water, Q Mixers, Zing Zang, Lakewood',
     ],
   },
 ];

@@ -40,6 +40,7 @@ export const PLUMBING: Department[] = [
       'water softener, softener salt, salt pellets, reverse osmosis, filtration, filtration system, water dispenser, water cooler',
       'Moen, Kohler, Delta, American Standard, Pfister, Grohe, Hansgrohe, Glacier Bay, Toto, Oatey, Fluidmaster, Korky, Danco, Elkay',
       'faucet handle, faucet kit, side spray, sprayer head, spray head, spray hose, air gap, sink grid, sink basket, sink mat, vessel sink, undermount, farmhouse sink, drinking fountain, bottle filler, sediment filter, carbon filter, refrigerator filter, fridge filter, filter cartridge, filter housing, whole house filter, RO membrane, Culligan, iSpring, EveryDrop, Rinnai, Navien, AO Smith, Kraus, Peerless, Symmons, Speakman, Brizo, Kingston Brass, Vigo',
+      'salt for softener',
     ],
   },
   // Bathroom fixtures

@@ -21,6 +21,7 @@ export const PRESCRIPTIONS: Department[] = [
       'Tamiflu, oseltamivir, Paxlovid',
       'ivermectin, hydroxychloroquine',
       'ampicillin, cefuroxime, ceftriaxone, cefalexin, moxifloxacin, ofloxacin, tobramycin, gentamicin, neomycin, vancomycin, chloramphenicol, fusidic acid, Fucidin, sulfamethoxazole, famciclovir, itraconazole, mebendazole, albendazole, Malarone, antimalarials, Truvada, Descovy, Biktarvy',
+      'Z-Pack',
     ],
   },
   // Cardiovascular and metabolic
@@ -94,16 +95,23 @@ export const PRESCRIPTIONS: Department[] = [
       '💊 prescription refill, repeat prescription, refill prescription',
       '💉 flu shot, flu jab, vaccine, vaccination, immunization, booster shot, covid shot, shingles shot, tetanus shot',
       'pharmacist',
+      'vaccinated, Tdap, tetanus, Shingrix, pneumonia, RSV, MMR, HPV, TB test, MinuteClinic, GoodRx, call in refill, auto refill, copay',
     ],
   },
   {
     categories: ['pharmacy', 'post_office'],
-    entries: ['📷 passport photos'],
+    entries: [
+      '📷 passport photos',
+      'passport pics, passport pictures, visa photos',
+    ],
   },
   {
     categories: ['pharmacy'],
     emoji: '📷',
-    entries: ['photo prints, develop film'],
+    entries: [
+      'photo prints, develop film',
+      'pick up photos, print pictures, photo order, photo pickup',
+    ],
   },
   // Generic names
   {

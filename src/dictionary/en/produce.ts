@@ -111,6 +111,7 @@ export const PRODUCE: Department[] = [
       'zoodles, mirepoix, succotash',
       'sugar cane, banana leaves, squash blossoms',
       'root vegetables',
+      'broc, cukes, brussels, shrooms, zukes, cauli, cactus leaves, salad fixings',
     ],
   },
   // Chillies

@@ -57,6 +57,7 @@ export const SNACKS: Department[] = [
       "Hi-Chew, Trolli, Warheads, Pop Rocks, Ring Pop, Pez, Laffy Taffy, SweeTarts, Hot Tamales, Mamba, Maoam, Rowntree's, Percy Pig, Hubba Bubba",
       "🍫 3 Musketeers, Baby Ruth, PayDay bar, Milk Duds, Whoppers, Rolo, Junior Mints, Raisinets, Hershey's Kisses, Russell Stover, Ritter Sport, Tony's Chocolonely, Green and Black's, Dairy Milk, Crunchie, Wispa, Yorkie, After Eight, Thorntons, Dove chocolate, Galaxy chocolate",
       'peach rings, gummy rings, candy necklace, fruit basket, pineapple rings, apple rings, calamari rings',
+      'peppermint bark, almond bark, chocolate bark, chocolate rocks',
     ],
   },
   {

@@ -41,19 +41,16 @@ export const TOILETRIES: Department[] = [
   {
     categories: ['pharmacy'],
     entries: [
-      "hair dye, hair color, hair colour, hair bleach, root touch up, henna, Clairol, Just For Men, Nice'n Easy, Schwarzkopf",
       'hair mask, hair oil, hair serum, hair treatment, argan oil, keratin, heat protectant, texture spray, Olaplex, Moroccanoil, Redken',
       'relaxer, perm, edge control',
       'hair, scalp',
-      'hairbrush, comb, paddle brush, hair pick',
-      'hair ties, hair bands, hair elastics, scrunchies, bobbles, ponytail holders, headbands',
-      'bobby pins, hair pins, hair grips, hair clips, barrettes, claw clips',
       'hair rollers, curlers, hair net, shower cap, durag',
       'hair dryer, blow dryer, curling iron, flat iron, straightener, Conair',
       'hair toner, hair developer, hair tint, hair lightener, hair gloss, hair glaze, hair chalk, hair mascara, root spray, hair powder, hair fibers, Toppik, Manic Panic, Arctic Fox, Madison Reed, ColorSilk, Nutrisse, Féria, Wella',
       'hair butter, hair milk, hair mist, hair tonic, hair lotion, hair grease, hair food, hair putty, hair mousse, hair glue, hair growth, hair loss, scalp oil, scalp scrub, rosemary oil, amla oil, co-wash, curl gel, curl spray, curl activator, leave-in, detangling spray, salt spray, shine spray, volumizer, texturizer, styling paste, styling wax, styling foam, styling spray, frizz',
       "Pureology, Kérastase, Biolage, Paul Mitchell, Living Proof, Bed Head, Aveda, Mielle, Carol's Daughter, Eco Styler, Not Your Mother's, Aqua Net, Elnett, American Crew, Suavecito, Alpecin, Mane 'n Tail",
       'detangling brush, round brush, Wet Brush, Tangle Teezer, hair bows, hair accessories, hair extensions, hair scissors, hair curler, hair wrap, curling wand, hot rollers, flexi rods, Scünci, Goody hair, Invisibobble, BaByliss',
+      'hair bundles, human hair, lace front, hair weave, clip-in extensions, toupee, wig cap, wig stand, mannequin head, satin bonnet, sleep bonnet, neck duster, tint bowl, highlighting cap, highlighting foil, thinning shears, hair waver, heatless curls, wave cap',
     ],
   },
   // Bath and body
@@ -119,6 +116,16 @@ export const TOILETRIES: Department[] = [
     emoji: '🦟',
     entries: [
       'bug spray, insect repellent, mosquito repellent, mosquito spray, bug repellent, tick repellent, DEET, picaridin',
+    ],
+  },
+  // Hair basics that supermarkets also stock
+  {
+    categories: ['pharmacy', 'grocery'],
+    entries: [
+      "hair dye, hair color, hair colour, hair bleach, root touch up, henna, Clairol, Just For Men, Nice'n Easy, Schwarzkopf",
+      'hairbrush, comb, paddle brush, hair pick',
+      'hair ties, hair bands, hair elastics, scrunchies, bobbles, ponytail holders, headbands',
+      'bobby pins, hair pins, hair grips, hair clips, barrettes, claw clips',
     ],
   },
 ];

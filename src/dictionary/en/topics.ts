@@ -67,6 +67,8 @@ export const TOPICS: Department[] = [
     kind: 'topic',
     entries: [
       'shave, manicurist, blackheads, groin, spine, spinal, shin, breath, breathing, hearing, sleep apnea, medical exam, aftercare, tattoo',
+      'tracheal, bronchial, pulmonary, vascular, venous, arterial, vein, renal, bladder, bowel, colon, rectal, pelvic, adrenal, liver support, cognitive, metabolism, circulation, inflammation, neuropathy, bruise, snore, posture, bariatric, geriatric, pediatric, post surgery',
+      'forehead, cheek, chin, jaw, elbow pain, thumb, toe, armpit, nostril, earlobe, follicle, curly hair, frizzy, oily skin, dry skin, sensitive skin, firming, clarifying, nourishing, smoothing, thickening, sulfate free, paraben free, aluminum free, fragrance free, cruelty free, long wear, smudge proof, veg capsules, mcg, IU',
     ],
   },
   {
@@ -74,6 +76,7 @@ export const TOPICS: Department[] = [
     kind: 'topic',
     entries: [
       'utility, safety, deburring, threading, bending, lifting, fastening, clamping, anchoring, sealing, insulating, pumping',
+      'spill, hazmat, hazardous, lockout, gable, eave, dormer, attic, basement, crawl space, foundation wall, sheathed, tempered, annealed, anodized, extruded, knurled, tapered, self-drilling, fire rated, load bearing, hardwired, single pole, low voltage, high voltage, three phase, CFM, GPM, PSI, HP motor, TPI, SAE, NEMA, OSHA, ANSI, kerf, mortising, routing, planing, boring, reaming, crimping, riveting, stapling, nailing, grouting, paving stones, trenching, rigging, hoisting, towing, faced insulation, unfaced, R13, R19, R30, NM-B, UF-B',
     ],
   },
   {

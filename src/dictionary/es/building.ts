@@ -29,6 +29,8 @@ export const BUILDING: Department[] = [
       'masilla, plaste, enduido, resanador, Aguaplast',
       'estuco',
       'recubrimiento',
+      'carta de colores, tarjeta de color, muestrario de colores, esmalte sintético, goma laca, nogalina, betún de Judea, veladura, ácido, ácido de grabado, ácido clorhídrico, xileno, paño atrapapolvo',
+      'quitaóxidos, desoxidante, convertidor de óxido, antigraffiti, antisalitre, antitermitas, matacarcoma, consolidante, puente de unión, emulsión asfáltica, tapagoteras, tapagrietas, sellajuntas, rejuntador, fijatornillos, limpiacontactos',
     ],
   },
   {
@@ -194,6 +196,10 @@ export const BUILDING: Department[] = [
       'pincel para pintura',
       'gel decapante',
       'barra antipánico',
+      'barra de refuerzo, barra corrugada, malla electrosoldada, zapata, pilote, pilar, cercha, cabios, rastrel, montante, travesaño, larguero, durmiente, traviesa, forjado de madera, manta de curado, desencofrante, plastificante, fraguado, yeso proyectado, microcemento, adobe, pavés',
+      'lámina impermeable, fieltro asfáltico, tela filtrante, malla de sombreo, coquilla, banda acústica, panel acústico, tira antideslizante, guardavivos, guardacantos, protector de esquinas, perfil de transición, mamperlán, contrahuella, zanca, albardilla, goterón, lucernario, buhardilla, veleta',
+      'parteluz, contramarco, batiente, doble acristalamiento, mando de garaje, control remoto para garaje, alfombrilla de entrada, base para alfombra, arrimadero, artesonado, machimbre, deck',
+      'capa base para suelos',
     ],
   },
 ];

@@ -73,6 +73,7 @@ export const ELECTRICAL: Department[] = [
       'mecanismo',
       'pantalla LED',
       'guirnalda de luces',
+      'teclado de acceso, tarjeta de proximidad, tarjeta de acceso, control de acceso, lector de huellas, celda solar, célula fotovoltaica, embarrado, carril DIN, punteras, aislador, pararrayos, varistor, inductor, reactancia, reóstato, autotransformador, guardamotor, variador, final de carrera, telerruptor, minutero, cortacircuitos, enrollacables, portacables, cubrecables, caperuzas, tapa ciega',
     ],
   },
   {

@@ -111,6 +111,10 @@ export const FASTENERS: Department[] = [
       'tarraja',
       'red, redes',
       'cordón',
+      'anillo de retención, anillo elástico, circlip, prisionero, mariposas, tuerca remachable, tachas, corchetes, gancho giratorio, destorcedor, roldana, cabo, maroma, driza, sunchos',
+      'escudo de cerradura, retenedor de puerta, españoleta, deslizadores, cuelgallaves, llave en bruto, ganzúa',
+      'placa de patada, ranura de correo, bocacartas, llamador, campanilla de puerta, barrido de puerta, botón moleteado, perilla moleteada, manubrio, buje, silentblock, rótula, chavetero',
+      'piquetes, carril, carril de armario, portapilas, portacandado, pasacintas, guardacantón, pinchos antipalomas, concertina, alambrada',
     ],
   },
   {

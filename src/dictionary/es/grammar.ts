@@ -33,9 +33,12 @@ export const GRAMMAR: Grammar = {
   stemRules: [
     [/ce$/, 'z'],
     [/e$/, ''],
+    // Feminine adjectives and agent nouns: "nutritiva", "lijadora".
+    [/(?<=...)(ic|iv|ad|os|ari|ori)a$/, '$1o'],
+    [/dora$/, 'dor'],
   ],
   stopWords: parseList(`
-    el, la, un, una, uno, del, al, a, mi, tu, su, más, otro, otra, nuevo, nueva,
+    el, la, los, un, una, uno, del, al, a, mi, tu, su, más, otro, otra, nuevo, nueva,
     algo, poco, que, o, e, hoy, mañana`),
   prepositions: parseList('para, con, sin, en, por, contra, desde'),
   shoppingVerbs: parseList(`
@@ -63,9 +66,12 @@ export const GRAMMAR: Grammar = {
     {
       categories: ['other'],
       phrases: parseList(`
-        juguete, muñeco, lego, disfraz, disfraces, peluche`),
+        juguete, muñeco, lego, disfraz, disfraces, peluche, audio, vídeo, tv,
+        televisor, pc, cpu, ordenador, computadora, impresora, smartphone,
+        iphone, tablet, videojuego, videoconsola, hdmi, ethernet, informática,
+        informático, multimedia, didáctico, educativo, teledirigido`),
       exceptions: parseList(`
-        perro, gato`),
+        perro, gato, pila, pegamento, limpiador, toallitas, tornillo, portero`),
     },
     {
       categories: ['pharmacy'],
@@ -82,11 +88,14 @@ export const GRAMMAR: Grammar = {
     frasco, tarro, rollo, kilo, litro, docena, trozo, cuidado, herramientas,
     utensilios, aparato, dispositivo, polvo, extracto, lámina, placa, barra,
     puntas, bolas, mezcla, preparado, consumibles, elementos, complementos,
-    conjunto, control`),
+    conjunto, control,
+    ayudas, protector, reemplazo, soluciones, corte, cubierta, pecho, dedos,
+    brazos, sangre, cabezal`),
   descriptors: parseList(`
     negro, negra, blanco, blanca, gris, rojo, roja, azul, verde, amarillo,
     grande, pequeño, pequeña, mediano, mini, natural, madera, metal, acero,
     plástico, cristal, vidrio, algodón, hombre, mujer, niño, niña, eléctrico,
-    eléctrica, fresco, fresca, ecológico`),
+    eléctrica, fresco, fresca, ecológico,
+    jardín, terraza, mural, picnic, infantil, infantiles, magnético, magnética`),
   commonWords: COMMON_WORDS,
 };

@@ -193,6 +193,13 @@ export const HOME: Department[] = [
       'lámina decorativa',
       'cable de carga',
       'soporte para TV',
+      'gafas 3D',
+      'banco de almacenamiento, banco de cocina, banco de comedor, banco de entrada, banco de exterior, banco de piano, juego de dormitorio, juego de comedor, estante de pared, estante flotante, módulo de sofá, tablero de mesa, base de mesa, estructura de cama, isla de cocina, divisor de ambientes, separador de ambientes, atril, pupitre, cubículo, sinfonier, credencia, bargueño, columpio de porche',
+      'adaptador de red, conmutador de red, tarjeta de red, cable de red, cable de datos, punto de acceso, repetidor, enrutador, concentrador, cortafuegos de red, base de conexión, estación de acoplamiento, disipador, pasta térmica, unidad óptica, unidad de disco, lápiz óptico, tableta gráfica, panel táctil, placa de circuito, circuito impreso, microcontrolador, semiconductor, transistor, protoboard',
+      'ecualizador, preamplificador, giradiscos, megáfono, transmisor, transceptor, antena parabólica, detector de radar, localizador GPS, manos libres, fax, fotocopiadora, plóter, filamento, batería de cámara, filtro de lente, filtro de cámara',
+      'muebles de jardín, muebles de oficina, muebles de exterior, sofá cama, sofá modular, escritorio de pie, escritorio de esquina, mesa de picnic, mesa de centro, mesa auxiliar, mesa plegable, mesa de comedor, mesa nido, silla plegable, silla de oficina, silla de comedor, silla de playa, cama nido, cama plegable, cama con dosel, taburete de bar, armario esquinero, armario de cocina, sillón reclinable, banco tapizado, banco de madera',
+      'cable de fibra óptica, teclado numérico, lector de códigos de barras, caja registradora, terminal de pago, cargador de coche, cargador inalámbrico, auriculares inalámbricos, auriculares de diadema, altavoz portátil',
+      'cabezal de impresión',
     ],
   },
   {

@@ -146,6 +146,8 @@ export const LEISURE: Department[] = [
       'trofeo',
       'silbato',
       'cronómetro',
+      'bloques de espuma, bloques de madera, bloques magnéticos, circuito de canicas, vía de tren, tablero de juego, gimnasio para bebés, túnel de juego, casita de jardín, arenero, subibaja, saltador, diábolo, bumerán, molinete, cubo y pala, cubos apilables, encajables, ábaco, xilófono, caja de música, cohete, nave espacial, dinosaurio, soldaditos, espada',
+      'juego de té, juego de construcción, juego de rol, juguetes de baño, juguetes de arrastre',
     ],
   },
 ];

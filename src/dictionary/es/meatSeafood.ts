@@ -72,6 +72,7 @@ export const MEAT_SEAFOOD: Department[] = [
       'cachopo',
       'lardo',
       'ibéricos',
+      'casquería, vísceras, menudencias, caza, aves de corral',
     ],
   },
   {

@@ -163,6 +163,7 @@ export const PANTRY: Department[] = [
       'puntas de espárragos',
       'semillas comestibles',
       'semillas de comino',
+      'trigo sarraceno, arrurruz, lúpulo, granillo, rebozado',
     ],
   },
   {

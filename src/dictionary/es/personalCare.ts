@@ -187,6 +187,13 @@ export const PERSONAL_CARE: Department[] = [
       'cepillo de uñas',
       'guante exfoliante',
       '🦷 espejo dental',
+      'neceser, botellas de viaje, frascos de viaje, purpurina corporal, polvos traslúcidos, polvos sueltos, voluminizador labial, gua sha, piedra gua sha, dermaroller, sauna facial, extractor de comedones',
+      'tips de uñas, capa base, polvo acrílico, gel constructor, monómero, palitos de naranjo, empujador de cutículas, bloque pulidor, baño de parafina',
+      'gorro para mechas, papel para mechas, capa de corte, cabeza de maniquí, moño, relleno para moño, diadema, bigudíes, ondulador, moldeador, retocador de raíces, adhesivo para pelucas, soporte para pelucas, gorro de peluca',
+      'suavizador de navaja, asentador, cuenco de afeitar, luz pulsada, espátulas de cera, pachulí, hamamelis, hidrolato, agua floral, jabonera de viaje',
+      'esponja vegetal, esponja natural, esponja konjac, rodillos calientes, rodillo de hielo, pinzas de seccionar, tijeras de entresacar, tijeras de esculpir, juego de brochas, espejo compacto, espejo de bolsillo, espejo de mano, espejo de aumento, removedor de color, removedor de esmalte, hojas secantes, tratamiento de puntas',
+      'leche bronceadora, manopla de baño, extensiones de clip, esponja de silicona, esponja exfoliante, lazo para el pelo, perlas de baño, polvera, rizapestañas, pintacejas, quitapelos, cortacutículas, activador de rizos',
+      'jabón en polvo para manos, sales aromáticas, set de baño, pigmentos sueltos, colgante de alerta, esmalte amargo, cristales tintados, clip solar',
     ],
   },
   {

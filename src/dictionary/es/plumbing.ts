@@ -100,6 +100,8 @@ export const PLUMBING: Department[] = [
       'deflector',
       'compuerta',
       'extractor de aire',
+      'anillo de cera, bola de flotador, pasta de estanqueidad, pasta selladora, machón, enlace, pasamuros, ferrul, cruz de tubería, curva de PVC, bote sifónico, imbornal, alcantarilla, aljibe, calderín, antirretorno, golpe de ariete, PEX, multicapa, polibutileno',
+      'faldón de bañera, teleducha, sapito, bebedero, enfriador de agua, clorador, cartucho filtrante, carbón activo para filtros, sonda desatascadora',
     ],
   },
   {
@@ -128,6 +130,7 @@ export const PLUMBING: Department[] = [
       'difusor de aire',
       'campana extractora',
       'butano, propano, bombona, gas',
+      'filtro de horno, piloto de gas, chispero, tiro de chimenea, sombrerete, deshollinador, salvachispas, morillos, atizador, leñero, emisor térmico, acumulador, fancoil, recuperador de calor, enfriador evaporativo',
     ],
   },
 ];

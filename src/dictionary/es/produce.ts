@@ -124,6 +124,7 @@ export const PRODUCE: Department[] = [
       'perifollo',
       'acedera',
       'hierbaluisa, cedrón',
+      'apionabo, salsifí, tupinambo, ocra, daikon, physalis, saúco, grosella espinosa',
     ],
   },
   {

@@ -105,4 +105,12 @@ export const SUPPLEMENTS: Department[] = [
       'aromaterapia',
     ],
   },
+  // Sports nutrition
+  {
+    categories: ['pharmacy', 'grocery'],
+    entries: [
+      'barritas proteicas, barritas energéticas, barritas nutritivas, gel energético',
+      'bebida de reemplazo de comidas, sustituto de comidas, bebida proteica',
+    ],
+  },
 ];

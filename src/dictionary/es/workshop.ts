@@ -114,6 +114,8 @@ export const WORKSHOP: Department[] = [
       'tambor de lijado',
       'hebilla para correas',
       'entrada sin llave',
+      'cigüeñal, embrague, biela, culata, volante motor, árbol de levas, silenciador, escape, inyector, magneto, cuerda de arranque, reductora, actuador, servomotor, rotor, estator, inducido, impulsor, rodete, retén, chumacera',
+      'aceite de dos tiempos, gasóleo, gasoil, diésel, nafta, parafina líquida, grafito, taladrina, líquido de corte',
     ],
   },
 ];

@@ -31,6 +31,8 @@ export const BUILDING: Department[] = [
       'mastic, pâte à bois',
       'crépi',
       'revêtement',
+      'nuancier, échantillon de peinture, laque pour bois, glycéro, gomme laque, brou de noix, glacis, céruse, acide, acide de gravure, xylène, lessive Saint-Marc, chiffon antipoussière, spalter, garniture murale',
+      'dérouillant, décrassant, anti-graffiti, anti-salpêtre, anti-termites, dégriseur, bouche-pores, fondur, reboucheur, minéralisant, frein-filet, nettoyant contacts, crayon de retouche, pas japonais, fût, baril',
     ],
   },
   {
@@ -189,6 +191,9 @@ export const BUILDING: Department[] = [
       'tapis de porte',
       'sac de ciment, sac de sable',
       'bouton de sonnette',
+      'plots, plot de terrasse, semelle de fondation, pilier, longrine, fermette, pannes, bastaing, traverse, poutrelle, hourdis, entrevous, ferraillage, chaînage, décoffrant, plastifiant, torchis, moellon, margelle, chaperon, couvertine',
+      "closoir, noue, rive de toit, chéneau, descente de gouttière, descente d'eau pluviale, dauphin, crapaudine, naissance de gouttière, larmier, abergement, girouette, bande résiliente, filet d'ombrage, filet de protection",
+      "rejingot, parclose, meneau, dormant, vantail, ouvrant, précadre, soupirail, cour anglaise, champlat, cimaise, chant, fourrure de plafond, suspente, limon, échelon, barreau, tampon de visite, télécommande de garage, sous-tapis, tapis d'entrée",
     ],
   },
 ];

@@ -74,6 +74,7 @@ export const ELECTRICAL: Department[] = [
       'lampadaire',
       'veilleuse',
       'électricité',
+      "clavier à code, digicode, badge d'accès, carte d'accès, contrôle d'accès, lecteur de badge, lecteur d'empreintes, cellule solaire, peigne électrique, rail DIN, répartiteur, isolateur, paratonnerre, varistance, inductance, rhéostat, autotransformateur, délesteur, fin de course, bouton rotatif, bouton d'arrêt, sortie de câble, plastron, détrompeur",
     ],
   },
   {

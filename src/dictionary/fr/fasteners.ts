@@ -105,6 +105,10 @@ export const FASTENERS: Department[] = [
       "bague d'étanchéité",
       'bande',
       'patins de meuble',
+      "anneau élastique, anneau de retenue, anneaux de rideau, anneau d'arrimage, bague d'arrêt, segment d'arrêt, écrou papillon, molly, semences de tapissier, crampillons, tirant, émerillon, réa, drisse, hauban, cerclage, éclisse, gousset, taquet, lamelles d'assemblage, excentrique",
+      'entrée de serrure, plaque de propreté, arrêt de porte, arrêt de volet, chaînette de porte, groom, compas de fenêtre, pêne, coulisseau, pied réglable, bouton de tiroir, bouton de placard',
+      "bouton d'armoire, tableau de distribution, horloge programmable",
+      'fente à courrier, entrée de courrier, œilleton, chaîne à billes, bouton moleté, manivelle, coussinet de palier, silentbloc, graisseur, rotule, patte à glace',
     ],
   },
 ];

@@ -32,6 +32,10 @@ export const GRAMMAR: Grammar = {
   hasFinalVerbs: false,
   stemRules: [
     [/([^e])aux$/, '$1al'],
+    // Feminine adjectives and agent nouns: "adhésive", "fixatrice".
+    [/(?<=...)ive$/, 'if'],
+    [/euse$/, 'eur'],
+    [/trice$/, 'teur'],
     [/(?:x|ie|y|e+)$/, ''],
   ],
   stopWords: parseList(`
@@ -64,9 +68,12 @@ export const GRAMMAR: Grammar = {
     {
       categories: ['other'],
       phrases: parseList(`
-        jouet, poupée, lego, déguisement, peluche, dînette`),
+        jouet, poupée, lego, déguisement, peluche, dînette, audio, vidéo, tv,
+        téléviseur, pc, processeur, ordinateur, imprimante, smartphone, iphone,
+        hdmi, ethernet, informatique, réseau, multimédia, éducatif,
+        radiocommandé`),
       exceptions: parseList(`
-        chien, chat`),
+        chien, chat, pile, colle, nettoyant, lingettes, vis, interphone`),
     },
     {
       categories: ['pharmacy'],
@@ -82,11 +89,12 @@ export const GRAMMAR: Grammar = {
     boîte, sachet, bouteille, pot, flacon, rouleau, rouleaux, kilo, litre,
     morceau, outils, ustensiles, appareil, dispositif, poudre, extrait,
     plaque, barre, pointes, boules, mélange, préparation, consommables,
-    matériaux, nécessaire`),
+    matériaux, nécessaire,
+    aides, rechange, remplacement, découpe, doigts`),
   descriptors: parseList(`
     noir, noire, blanc, blanche, gris, rouge, bleu, vert, verte, jaune, grand,
     grande, petit, petite, gros, grosse, mini, nature, bois, métal, acier,
     plastique, verre, coton, homme, femme, enfant, électrique, frais, fraîche,
-    bio`),
+    bio, jardin, terrasse, mural, murale, magnétique`),
   commonWords: COMMON_WORDS,
 };

@@ -191,6 +191,12 @@ export const HOME: Department[] = [
       'porte-bouteilles',
       'câble de charge',
       'support TV',
+      'chariot de cuisine, îlot de cuisine, ensemble de chambre, étagère murale, séparateur de pièce, pupitre, lutrin, chiffonnier, semainier, bonnetière, causeuse, chauffeuse, rocking-chair, balancelle, table à langer',
+      "point d'accès, répéteur, concentrateur, switch, station d'accueil, dissipateur, pâte thermique, graveur de DVD, stylet, pavé tactile, circuit imprimé, circuit intégré, microcontrôleur, semi-conducteur, transistor, câble de données",
+      "table de mixage, égaliseur, préamplificateur, tourne-disque, mégaphone, émetteur, tuner, antenne parabolique, détecteur de radar, kit mains libres, fax, télécopieur, photocopieur, filament, filtre d'objectif",
+      "meubles de jardin, meuble TV, meuble à chaussures, canapé-lit, canapé d'angle, bureau d'angle, bureau debout, table basse, table d'appoint, table pliante, table à manger, tables gigognes, chaise de bureau, chaise haute, chaise longue, lit gigogne, lit pliant, lits superposés, tabouret de bar, armoire d'angle, armoire à vin, fauteuil inclinable, fauteuil de bureau, banc coffre, banc d'entrée",
+      'câble à fibre optique, module de mémoire, pavé numérique, lecteur de codes-barres, terminal de paiement, chargeur de voiture, chargeur sans fil, écouteurs sans fil, enceinte portable, enceinte connectée',
+      'machine à pain, machine à glaçons',
     ],
   },
   {

@@ -142,6 +142,9 @@ export const LEISURE: Department[] = [
       'sifflet',
       'chronomètre',
       'planche à voile',
+      'blocs de construction, briques de construction, cubes en bois',
+      "blocs en mousse, blocs magnétiques, rails de train, ardoise magique, portique, tapis d'éveil, tunnel de jeu, cabane pour enfant, bâton sauteur, boomerang, moulin à vent, seau et pelle, cubes à empiler, boulier, xylophone, boîte à musique, fusée, vaisseau spatial, dinosaure, petits soldats, épée, baguette magique",
+      "service à thé, jeu de rôle, jeu d'imitation, jouets de bain, jouets à tirer",
     ],
   },
 ];

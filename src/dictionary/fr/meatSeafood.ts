@@ -104,6 +104,7 @@ export const MEAT_SEAFOOD: Department[] = [
       'speck',
       'diots',
       'corned-beef',
+      'couenne',
     ],
   },
   {

@@ -178,6 +178,7 @@ export const PANTRY: Department[] = [
       'plaque de chocolat, barre de chocolat',
       "pointes d'asperges",
       'plateau de fromages',
+      'amarante, arrow-root, houblon, panure',
     ],
   },
   {

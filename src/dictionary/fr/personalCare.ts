@@ -178,6 +178,13 @@ export const PERSONAL_CARE: Department[] = [
       'peinture pour le visage, peinture corporelle',
       'crayon khôl',
       'crayon correcteur',
+      'trousse de toilette, vanity, flacons de voyage, paillettes pour le corps, papier poudré, poudre libre, repulpeur, gua sha, pierre gua sha, dermaroller, sauna facial',
+      'chablons, strass pour ongles, poudre acrylique, bâtonnets de buis, bloc polissoir, bain de paraffine, semi-permanent',
+      'bonnet à mèches, papier à mèches, cape de coupe, tête à coiffer, chignon, postiche, serre-tête, charlotte, fer à gaufrer, fer à boucler, gaufreur, retouche racines, colle pour perruque, support de perruque, bonnet de perruque',
+      'coupe-chou, bol à raser, grille de rasoir, lumière pulsée, spatules à épiler, patchouli, hamamélis, gant de crin, pain dermatologique',
+      'éponge végétale, éponge naturelle, éponge konjac, pain de savon, rouleaux chauffants, rouleau de glace, pinces de séparation, ciseaux à effiler, ciseaux sculpteurs, miroir de poche, miroir à main, lime en carton, pinceau estompeur, élastiques',
+      'extensions à clips, extensions, casque séchoir, perles de bain, poudrier, cire orientale, embellisseur, activateur de boucles, pince crocodile, thé minceur',
+      "coffret de bain, pigments libres, médaillon d'alerte, vernis amer, rase-sourcils, résille, bloc d'alun, eau de soin, ventouse à lentilles, clip solaire",
     ],
   },
   {

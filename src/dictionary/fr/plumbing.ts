@@ -102,6 +102,9 @@ export const PLUMBING: Department[] = [
       'plinthe chauffante',
       'réchauffeur',
       'pare-feu',
+      "collet, bicône, traversée de paroi, embase, about, croix de raccordement, boîte siphoïde, vide-cave, crépine, anti-retour, PER, PEX, multicouche, serpentin, puisage, bouche d'incendie, vase tampon",
+      "inverseur, col de cygne, ciel de pluie, couvercle de réservoir, refroidisseur d'eau, chlorateur, antitartre, cannes de débouchage, hérisson de ramonage, mitre, chenets, plénum",
+      'chemise de cylindre',
     ],
   },
   {
@@ -129,6 +132,7 @@ export const PLUMBING: Department[] = [
       'conduit, gaine',
       'hotte',
       'butane, propane, bouteille de gaz, gaz',
+      "allumeur, pare-étincelles, tisonnier, serviteur de cheminée, accumulateur, ventilo-convecteur, récupérateur de chaleur, rideau d'air, rafraîchisseur d'air, aérotherme, brasseur d'air",
     ],
   },
 ];

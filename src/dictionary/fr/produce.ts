@@ -117,6 +117,7 @@ export const PRODUCE: Department[] = [
       'germes',
       'julienne de légumes, jardinière de légumes',
       'mélisse',
+      'pois gourmands, taro, daikon, anone, corossol',
     ],
   },
   {

@@ -103,4 +103,12 @@ export const SUPPLEMENTS: Department[] = [
       'Arkogélules',
     ],
   },
+  // Sports nutrition
+  {
+    categories: ['pharmacy', 'grocery'],
+    entries: [
+      'barres énergétiques, barres nutritionnelles, gel énergétique, boisson protéinée',
+      'barres protéinées',
+    ],
+  },
 ];

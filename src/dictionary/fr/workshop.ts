@@ -69,6 +69,8 @@ export const WORKSHOP: Department[] = [
       "miroir d'inspection",
       'couteau utilitaire',
       'hygrostat',
+      'embrayage, bielle, culasse, arbre à cames, silencieux, échappement, injecteur, magnéto, lanceur, boîte de vitesses, motoréducteur, actionneur, servomoteur, rotor, stator, induit, accouplement, joint spi, durite',
+      'huile deux temps, gazole, gasoil, fioul, mazout, diesel, kérosène, graphite, fluide de coupe',
     ],
   },
 ];

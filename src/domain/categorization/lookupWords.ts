@@ -13,7 +13,12 @@ const COMBINING_MARK = /[\u0300-\u036F]/g;
 const SYMBOL = /(?![™®©])\p{S}/gu;
 const ACCENT_AS_APOSTROPHE = /[`´]/g;
 
-const foldAccents = (text: string): string =>
+/** Words that are a different word without their accent: "uña" and "una". */
+const ACCENT_SENSITIVE_WORDS = new Set(
+  ['uña', 'cuña', 'moño', 'sablé'].flatMap(word => [word, `${word}s`]),
+);
+
+export const foldAccents = (text: string): string =>
   NON_ASCII.test(text)
     ? text
         .normalize('NFD')
@@ -23,24 +28,27 @@ const foldAccents = (text: string): string =>
         .replace(/æ/g, 'ae')
     : text;
 
+const foldWord = (word: string): string =>
+  ACCENT_SENSITIVE_WORDS.has(word) ? word : foldAccents(word);
+
 /** Splits `text` into lowercase, unaccented words, with plurals as typed. */
 export const toSurfaceWords = (text: string): string[] =>
-  splitWords(
-    PLAIN_TEXT.test(text)
-      ? text
-      : foldAccents(text.toLowerCase())
+  PLAIN_TEXT.test(text)
+    ? splitWords(text)
+    : splitWords(
+        text
           .replace(ACCENT_AS_APOSTROPHE, "'")
           .replace(CONJUNCTION_SIGN, ' and ')
           .replace(SYMBOL, ' $& ')
           .replace(FRENCH_ELISION, '$1$2 '),
-  );
+      ).map(foldWord);
 
 export const toLookupWord = (surfaceWord: string): string => {
   if (CONJUNCTION_WORDS.has(surfaceWord)) {
     return CONJUNCTION;
   }
   const singular = singularizeWord(surfaceWord);
-  return singular === surfaceWord ? singular : foldAccents(singular);
+  return singular === surfaceWord ? singular : foldWord(singular);
 };
 
 /** Splits `text` into lowercase, unaccented, singular words. */
@@ -53,7 +61,7 @@ export const toLookupKey = (text: string): string =>
 
 /** Returns the form that suggestions match by prefix. */
 export const toSearchText = (text: string): string =>
-  toSurfaceWords(text).join(' ');
+  foldAccents(toSurfaceWords(text).join(' '));
 
 /** Checks whether `query` starts at a word of `searchText`; both are search texts. */
 export const hasWordPrefix = (searchText: string, query: string): boolean =>

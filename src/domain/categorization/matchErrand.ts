@@ -7,6 +7,7 @@ interface KeySet {
 }
 
 const MAX_VERB_WORDS = 3;
+const CASH_AMOUNT = /^(?:[$€£]\d[\d.]*|\d[\d.]*[$€£])$/;
 
 /** Returns the leading tokens that form one of `verbs`, or an empty array. */
 const findLeadingVerb = (tokens: Token[], verbs: KeySet): Token[] => {
@@ -71,6 +72,14 @@ export const matchErrandVerb = (
     );
   return startsProductName ? undefined : { categories: rule.categories };
 };
+
+/** Matches a sum of money that modifies no noun: "$40 for Sam". */
+export const matchCashAmount = (
+  tokens: Token[],
+): DictionaryMatch | undefined =>
+  CASH_AMOUNT.test(joinWords(tokens.slice(0, 2))) && !tokens[2]?.stem
+    ? { categories: ['bank'] }
+    : undefined;
 
 /** Checks for the verb of a task that is no purchase: "call the plumber". */
 export const hasChoreVerb = (tokens: Token[], lexicon: Lexicon): boolean =>

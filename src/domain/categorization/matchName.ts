@@ -2,6 +2,7 @@ import { correctTypos } from './correctTypos';
 import type { Dictionary, DictionaryMatch, Lexicon } from './dictionary';
 import {
   hasChoreVerb,
+  matchCashAmount,
   matchErrandVerb,
   matchStoreName,
   stripShoppingVerbs,
@@ -108,7 +109,8 @@ const matchReading = (reading: Reading): DictionaryMatch | undefined => {
     matchErrandVerb(tokens, lexicon) ??
     matchStoreName(phrases) ??
     matchDecidingModifier(clauses, lexicon) ??
-    matchNounPhrase(clauses, lexicon);
+    matchNounPhrase(clauses, lexicon) ??
+    matchCashAmount(tokens);
   const isChore = tokens.length > 1 && hasChoreVerb(tokens, lexicon);
   return isChore && match && isProduct(match) ? NO_STORE : match;
 };

@@ -8,12 +8,15 @@ import {
   type WeightedPhrase,
   weighPhrases,
 } from './weighPhrases';
+import type { CategoryCounts } from './wordStatistics';
 
 // A name without any term is categorized only on clear evidence from its words.
 const MIN_USAGE_SCORE = 0.65;
 const MIN_SINGLE_WORD_USAGE_SCORE = 1;
 // The share of the terms with one head noun that makes a category plausible.
 const MIN_AMBIGUOUS_SHARE = 0.25;
+// The number of terms, all `other`, from which a head noun outranks a store topic.
+const MIN_NON_STORE_HEAD_TERMS = 3;
 // A second store is added when its score is within this distance of the best.
 const MAX_TIE_DISTANCE = 0.7;
 
@@ -31,7 +34,10 @@ export const matchDecidingModifier = (
   lexicon: Lexicon,
 ): DictionaryMatch | undefined => {
   const tokens = clauses.flat().flatMap(phrase => phrase.tokens);
-  const rule = clauses[0]
+  // Spanish and French put an ordinary modifier after a preposition too.
+  const phrases =
+    lexicon.grammar.headPosition === 'first' ? clauses.flat() : clauses[0];
+  const rule = phrases
     ?.map(phrase =>
       lexicon.grammarIndex.decidingModifiers.get(joinWords(phrase.tokens)),
     )
@@ -43,34 +49,50 @@ export const matchDecidingModifier = (
   return rule && { categories: rule.categories };
 };
 
+/** Counts the terms that have the single-word `phrase` as their head. */
+const getHeadCounts = (
+  { tokens }: Phrase,
+  lexicon: Lexicon,
+): CategoryCounts | undefined =>
+  tokens.length === 1
+    ? lexicon.wordStatistics.usageByStem.get(tokens[0]?.stem ?? '')?.asHead
+    : undefined;
+
 /** Checks whether many terms of `category` share this head, as "lash glue" does. */
 const isAmbiguousHead = (
-  { tokens }: Phrase,
+  head: Phrase,
   category: Category,
   lexicon: Lexicon,
 ): boolean => {
-  const counts =
-    tokens.length === 1
-      ? lexicon.wordStatistics.usageByStem.get(tokens[0]?.stem ?? '')?.asHead
-      : undefined;
+  const counts = getHeadCounts(head, lexicon);
   return (
     counts !== undefined &&
     counts[category] / counts.total >= MIN_AMBIGUOUS_SHARE
   );
 };
 
-/** Checks for a modifier that is itself a non-food term of the store `category`. */
-const hasProductModifier = (
+/** Checks for a head that only `other` terms have, such as "sofa". */
+const isNonStoreHead = (head: Phrase, lexicon: Lexicon): boolean => {
+  const counts = getHeadCounts(head, lexicon);
+  return (
+    counts !== undefined &&
+    counts.other === counts.total &&
+    counts.total >= MIN_NON_STORE_HEAD_TERMS
+  );
+};
+
+/** Finds a modifier that is itself a non-food term of the store `category`. */
+const findProductModifier = (
   phrases: WeightedPhrase[],
   category: Category,
-): boolean =>
-  category !== 'other' &&
-  phrases.some(
+): DictionaryEntry | undefined =>
+  phrases.find(
     ({ phrase, role }) =>
+      category !== 'other' &&
       role === 'modifier' &&
       !isFood(phrase) &&
       phrase.entry?.categories.includes(category),
-  );
+  )?.phrase.entry;
 
 /** Matches the longest term in head position, unless its modifiers overrule it. */
 const matchHeadTerm = (
@@ -85,12 +107,16 @@ const matchHeadTerm = (
   if (isAmbiguousHead(head, bestCategory, lexicon)) {
     return undefined;
   }
-  if (!hasProductModifier(phrases, bestCategory)) {
+  const modifier = findProductModifier(phrases, bestCategory);
+  if (
+    !modifier ||
+    (modifier.kind === 'topic' && isNonStoreHead(head, lexicon))
+  ) {
     return head.entry;
   }
   return head.entry.categories.includes('other')
     ? undefined
-    : addCategories(head.entry, [bestCategory]);
+    : addCategories(head.entry, modifier.categories);
 };
 
 /** Returns the entries of the terms in the name, the heaviest first. */

@@ -3,7 +3,7 @@ import { joinWords, type Phrase } from './segmentPhrases';
 import { CLAUSE_BREAK } from './tokenizeName';
 
 const STARTS_WITH_DIGIT = /^\d/;
-const WORD = /[a-z][a-z\d]/;
+const WORD = /[a-z][a-zñ\d]/;
 const MAX_UNIT_SYMBOL_LENGTH = 2;
 
 const isNumber = (phrase: Phrase | undefined): boolean =>

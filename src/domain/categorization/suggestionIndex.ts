@@ -1,4 +1,5 @@
 import type { DictionaryEntry } from './dictionary';
+import { foldAccents } from './lookupWords';
 
 export interface SuggestionCandidate {
   /** The term of `entry`, or one of its synonyms. */
@@ -55,7 +56,7 @@ export const addSuggestion = (
     index.set(word.charAt(0), candidatesByRank);
     (candidatesByRank[getRank(indexedName, wordIndex)] ??= []).push({
       name,
-      searchText: surfaceWords.slice(wordIndex).join(' '),
+      searchText: foldAccents(surfaceWords.slice(wordIndex).join(' ')),
       entry,
     });
   });

@@ -4,6 +4,7 @@ import {
   isKnownTerm,
 } from '../categorization/findPhrase';
 import { toLookupWords } from '../categorization/lookupWords';
+import { isProductSize } from './isProductSize';
 import { MAX_NAME_LENGTH, MAX_QUANTITY_LENGTH } from './limits';
 import { stripListMarkers } from './splitLine';
 
@@ -145,8 +146,13 @@ export const extractQuantity = (
     const name = stripListMarkers(match.name);
     // "6 cups" names a product; "2 lb" does not.
     const isBareUnit = isAmount(part) && !isKnownTerm(name, dictionary);
+    // Brackets mark a quantity explicitly, which share text relies on.
+    const isSize =
+      matchQuantity !== matchBracketedQuantity &&
+      isProductSize(match.quantity, name);
     if (
       !isBareUnit &&
+      !isSize &&
       NAME_CHARACTER.test(name) &&
       match.quantity.length <= MAX_QUANTITY_LENGTH &&
       !attributiveAmount.test(match.quantity)

@@ -7,7 +7,8 @@ const toWordSet = (words: string): Set<string> =>
 /** Words of any language that look plural but are not the plural of their stem. */
 const INVARIANT_WORDS = toWordSet(`
   bitters canvas christmas diabetes gas greens grits herpes jeans lens molasses
-  news pants pliers rabies scabies scissors series shorts species tennis tights tongs
+  news pants plasters pliers rabies scabies scissors series shorts species tennis
+  tights tongs
   ananas anis eis glas gips gras kürbis keks lachs mais pils reis wachs
   anís arnés dos gris mes res seis tos tres
   anchois bas bois brebis cassis fois frais gras maïs mois os pastis pates pâtes

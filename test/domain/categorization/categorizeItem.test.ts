@@ -22,6 +22,8 @@ describe('the result', () => {
   test.each([
     ['milk', ['grocery']],
     ['stamps', ['post_office']],
+    ['plasters', ['pharmacy']],
+    ['plaster', ['hardware']],
     ['batteries', ['grocery', 'hardware', 'pharmacy']],
     ['rechargeable AA batteries', ['grocery', 'hardware', 'pharmacy']],
     ['cold organic milk', ['grocery']],
@@ -34,6 +36,10 @@ describe('the result', () => {
 
   test('has the emoji of the matched entry', () => {
     expect(categorize('ripe bananas').emoji).toBe('🍌');
+  });
+
+  test('has the bandage emoji for plasters', () => {
+    expect(categorize('plasters').emoji).toBe('🩹');
   });
 
   test.each(['zorbplex', '豆腐', '12345', ''])(
@@ -93,6 +99,21 @@ describe('whole names', () => {
     ['fr', 'marteaux', 'hardware'],
   ]);
 
+  test.each<Row>([
+    ['fr', 'sablés', 'grocery'],
+    ['fr', 'sablés au citron', 'grocery'],
+    ['fr', 'sable', 'hardware'],
+    ['es', 'uñas', 'pharmacy'],
+    ['es', 'unas manzanas', 'grocery'],
+    ['es', 'cuñas', 'hardware'],
+    ['es', 'cunas', 'other'],
+  ])(
+    'distinguishes words that differ by an accent: in %s, "%s" is %s',
+    (language, name, expected) => {
+      expect(categorize(name, language).categories).toEqual([expected]);
+    },
+  );
+
   testCategories('matches an emoji', [['en', '🔨', 'hardware']]);
 });
 
@@ -140,6 +161,33 @@ describe('head nouns', () => {
   testCategories('adds the store of a product that modifies the head', [
     ['en', 'mouthwash dispenser', 'pharmacy'],
     ['de', 'Rollstuhlrampe', 'pharmacy'],
+  ]);
+
+  testCategories('adds every store of a product modifier', [
+    ['de', 'Zahnbürstenabdeckung', 'pharmacy'],
+  ]);
+
+  testCategories('applies a deciding modifier after a preposition', [
+    ['es', 'ventilador para ordenador', 'other'],
+    ['fr', 'filtre pour imprimante', 'other'],
+    ['es', 'pilas para juguetes', 'grocery'],
+  ]);
+
+  testCategories('keeps the store of a product for a room or an occasion', [
+    ['en', 'bedroom paint', 'hardware'],
+    ['es', 'tarta de boda', 'grocery'],
+    ['fr', 'peinture pour chambre', 'hardware'],
+    ['de', 'Hochzeitstorte', 'grocery'],
+  ]);
+
+  testCategories('keeps clothes and furniture as other despite a store topic', [
+    ['es', 'vestido de embarazo', 'other'],
+    ['fr', 'canapé de relaxation', 'other'],
+  ]);
+
+  testCategories('matches the feminine form of an adjective', [
+    ['es', 'manta ginecológica', 'pharmacy'],
+    ['fr', 'eau exfoliatrice', 'pharmacy'],
   ]);
 
   testCategories('lets "toy" outrank the head', [
@@ -198,6 +246,13 @@ describe('verbs, sizes and clauses', () => {
   testCategories('applies the exceptions of an errand verb', [
     ['en', 'send email to Sam', 'other'],
     ['en', 'refill the propane', 'hardware'],
+  ]);
+
+  testCategories('reads a sum of money alone as cash', [
+    ['en', 'get $40', 'bank'],
+    ['fr', 'retirer 50 €', 'bank'],
+    ['en', '$5 pizza', 'grocery'],
+    ['en', '$5 zorbplex', 'other'],
   ]);
 
   testCategories('lets a store name decide', [

@@ -22,6 +22,12 @@ const suggestNamesOnly = (...parameters: Parameters<typeof suggest>) =>
   suggest(...parameters).map(suggestion => suggestion.name);
 
 describe('suggestNames', () => {
+  test('completes an accent-sensitive word from its prefix', () => {
+    expect(
+      suggestNamesOnly('lima de uñ', { dictionary: getDictionary('es') }),
+    ).toContain('Lima de uñas');
+  });
+
   test('puts an everyday item first, with its emoji', () => {
     expect(suggest('mi')[0]).toEqual({ name: 'Milk', emoji: '🥛' });
   });

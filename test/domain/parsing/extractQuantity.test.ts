@@ -122,6 +122,30 @@ test.each<[Language, string]>([
   expect(extract(text, language)).toEqual({ name: text });
 });
 
+test.each<[Language, string]>([
+  ['en', '16 oz hammer'],
+  ['en', 'claw hammer 16 oz'],
+  ['en', '8 lb sledgehammer'],
+  ['en', '5 gal bucket'],
+  ['en', '10 ft ladder'],
+  ['es', 'martillo de bola 500 g'],
+  ['de', '10 l Putzeimer'],
+  ['fr', 'seau 12 litres'],
+])('in %s, keeps the product size in the name %s', (language, text) => {
+  expect(extract(text, language)).toEqual({ name: text });
+});
+
+test.each([
+  ['2 16 oz hammers', '16 oz hammers', '2'],
+  ['2 packs buckets', 'buckets', '2 packs'],
+  ['5 lb nails', 'nails', '5 lb'],
+])(
+  'does not read the quantity of %s as a product size',
+  (text, name, quantity) => {
+    expect(extract(text)).toEqual({ name, quantity });
+  },
+);
+
 test('keeps a quantity of more than 20 characters in the name', () => {
   const text = '12345678901234567890 kg rice';
 

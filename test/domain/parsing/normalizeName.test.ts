@@ -68,6 +68,7 @@ test.each([
   ['Ei', 'Eis'],
   ['pâte', 'pâtes'],
   ['grit', 'grits'],
+  ['plaster', 'plasters'],
   ['vitamin A', 'vitamin D'],
 ])('gives %s and %s different normNames', (first, second) => {
   expect(normalizeName(first)).not.toBe(normalizeName(second));
