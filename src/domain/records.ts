@@ -3,7 +3,12 @@ import { CATEGORIES } from './category';
 
 export const MAX_NOTE_LENGTH = 200;
 
-const timestampSchema = z.string().datetime({ precision: 3 });
+// zod's own `datetime` compiles its pattern again for every value.
+const timestampSchema = z
+  .string()
+  .regex(
+    /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/,
+  );
 const categoriesSchema = z.array(z.enum(CATEGORIES));
 
 const itemSchema = z.object({
