@@ -1,38 +1,43 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Item } from '../domain/records';
 import { showToast } from '../utils/showToast';
 import { useRuntime } from './useRuntime';
 
 interface ItemActions {
-  toggleItem(item: Item): void;
-  deleteItem(item: Item): void;
+  toggleItem(): void;
+  deleteItem(): void;
 }
 
-/** Returns the list's actions together with their haptics and undo toasts. */
-export const useItemActions = (): ItemActions => {
-  const { list, services } = useRuntime();
+/** Returns an item's actions with their haptics and undo toasts. A change to the item keeps them stable. */
+export const useItemActions = (itemId: string): ItemActions => {
+  const { list, records, services } = useRuntime();
   const { t } = useTranslation();
-  return {
-    toggleItem: ({ id, name, status }) => {
-      if (status !== 'open') {
-        services.haptics.play('press');
-        list.reopenItem(id);
-        return;
-      }
-      services.haptics.play('check');
-      list.checkItem(id);
-      showToast({
-        message: t('toast.checked', { name }),
-        onUndo: () => list.reopenItem(id),
-      });
-    },
-    deleteItem: ({ id, name }) => {
-      services.haptics.play('warning');
-      list.deleteItems([id]);
-      showToast({
-        message: t('toast.deleted', { name }),
-        onUndo: () => list.undoDeletion([id]),
-      });
-    },
-  };
+
+  return useMemo(() => {
+    const getItem = () => records.getState().items.get(itemId);
+    return {
+      toggleItem: () => {
+        const item = getItem();
+        if (item?.status !== 'open') {
+          services.haptics.play('press');
+          list.reopenItem(itemId);
+          return;
+        }
+        services.haptics.play('check');
+        list.checkItem(itemId);
+        showToast({
+          message: t('toast.checked', { name: item.name }),
+          onUndo: () => list.reopenItem(itemId),
+        });
+      },
+      deleteItem: () => {
+        services.haptics.play('warning');
+        list.deleteItems([itemId]);
+        showToast({
+          message: t('toast.deleted', { name: getItem()?.name }),
+          onUndo: () => list.undoDeletion([itemId]),
+        });
+      },
+    };
+  }, [itemId, list, records, services, t]);
 };

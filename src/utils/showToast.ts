@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import Toast from 'react-native-toast-message';
 import { announceText } from './announceText';
 
@@ -9,6 +10,9 @@ export interface ToastContent {
 }
 
 export const showToast = (content: ToastContent): void => {
-  Toast.show({ props: content, visibilityTime: TOAST_DURATION_MS });
+  // A transition, so that the change which the toast reports is drawn first.
+  startTransition(() =>
+    Toast.show({ props: content, visibilityTime: TOAST_DURATION_MS }),
+  );
   announceText(content.message);
 };

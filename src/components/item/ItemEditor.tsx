@@ -29,7 +29,7 @@ export const ItemEditor = ({ item }: ItemEditorProps): ReactElement => {
   const colors = useColors();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { deleteItem } = useItemActions();
+  const { deleteItem } = useItemActions(item.id);
   const [isClosing, setIsClosing] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const form = useItemForm(item, () => setIsClosing(true));
@@ -57,7 +57,7 @@ export const ItemEditor = ({ item }: ItemEditorProps): ReactElement => {
               accent={colors.danger}
               onPress={() => {
                 setIsClosing(true);
-                deleteItem(item);
+                deleteItem();
               }}
               style={styles.deleteButton}
             />

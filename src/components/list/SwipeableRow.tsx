@@ -29,9 +29,10 @@ interface SwipeAction {
   onTrigger: () => void;
 }
 
+export type SwipeActions = Record<Direction, SwipeAction>;
+
 interface SwipeableRowProps {
-  /** The action of a swipe in each direction. */
-  actions: Record<Direction, SwipeAction>;
+  actions: SwipeActions;
   children: ReactNode;
 }
 

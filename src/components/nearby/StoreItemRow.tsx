@@ -26,7 +26,7 @@ export const StoreItemRow = memo(
     ...position
   }: StoreItemRowProps): ReactElement | null => {
     const colors = useColors();
-    const { toggleItem } = useItemActions();
+    const { toggleItem } = useItemActions(itemId);
     const item = useItem(itemId);
     if (!item) {
       return null;
@@ -39,7 +39,7 @@ export const StoreItemRow = memo(
           role="checkbox"
           label={joinLabelParts(name, quantity, note)}
           aria-checked={isChecked}
-          onPress={() => toggleItem(item)}
+          onPress={toggleItem}
         >
           <RowContent
             isLarge

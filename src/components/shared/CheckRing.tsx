@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useColors } from '../../hooks/useColors';
@@ -22,6 +22,8 @@ export const CheckRing = ({
   size,
 }: CheckRingProps): ReactElement => {
   const colors = useColors();
+  // The ring fills in the frame of the tap; the costlier mark follows.
+  const hasMark = useDeferredValue(isChecked) && isChecked;
   return (
     <View
       style={[
@@ -30,7 +32,7 @@ export const CheckRing = ({
         isChecked && { backgroundColor: color, borderColor: color },
       ]}
     >
-      {isChecked && (
+      {hasMark && (
         <Animated.View entering={isAnimated ? MARK_ANIMATION : undefined}>
           <Check size={size * 0.62} strokeWidth={3} color={colors.onAccent} />
         </Animated.View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Category } from '../../domain/category';
 import { useColors } from '../../hooks/useColors';
 import { CATEGORY_ICONS } from '../../theme/categoryIcons';
@@ -11,15 +11,13 @@ interface ItemTileProps {
 }
 
 /** An item's emoji, or else its category's icon, on the category's tint. */
-export const ItemTile = ({
-  category,
-  emoji,
-  size,
-}: ItemTileProps): ReactElement => (
-  <IconTile
-    icon={CATEGORY_ICONS[category]}
-    accent={useColors().categories[category]}
-    emoji={emoji}
-    size={size}
-  />
+export const ItemTile = memo(
+  ({ category, emoji, size }: ItemTileProps): ReactElement => (
+    <IconTile
+      icon={CATEGORY_ICONS[category]}
+      accent={useColors().categories[category]}
+      emoji={emoji}
+      size={size}
+    />
+  ),
 );

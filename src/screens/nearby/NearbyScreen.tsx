@@ -12,7 +12,7 @@ import {
 } from '../../components/nearby/storeChoice';
 import { IconButton } from '../../components/shared/IconButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
-import { ScrollScreen } from '../../components/shared/ScrollScreen';
+import { ScrollContent } from '../../components/shared/ScrollContent';
 import { TopBar } from '../../components/shared/TopBar';
 import { useColors } from '../../hooks/useColors';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -36,59 +36,60 @@ export const NearbyScreen = ({
   const choice = userChoice ?? stores.at(0);
   const isRough = detection?.isRough ?? false;
 
-  if (!choice) {
-    return (
-      <ScrollScreen
-        title={t('nearby.title')}
-        footer={
-          <CategoryPicker onSelect={category => setUserChoice({ category })} />
-        }
-      >
-        {detection && detection.outcome !== 'found' ? (
-          <DetectionFailureView
-            failure={detection.outcome}
-            isRough={isRough}
-            onRetry={startDetection}
-          />
-        ) : (
-          <LocatingSkeleton />
-        )}
-      </ScrollScreen>
-    );
-  }
+  const locateAgain = (): void => {
+    setUserChoice(undefined);
+    startDetection();
+  };
 
   return (
     <ScreenLayout
-      hasColoredHeader
+      hasColoredHeader={choice !== undefined}
       header={
         <TopBar
           title={t('nearby.title')}
-          headerColor={getStoreHeaderColor(colors, choice.category)}
+          headerColor={choice && getStoreHeaderColor(colors, choice.category)}
           action={
-            <IconButton
-              label={t('nearby.locateAgain')}
-              icon={LocateFixed}
-              variant="onHeader"
-              onPress={() => {
-                setUserChoice(undefined);
-                startDetection();
-              }}
-            />
+            choice && (
+              <IconButton
+                label={t('nearby.locateAgain')}
+                icon={LocateFixed}
+                variant="onHeader"
+                onPress={locateAgain}
+              />
+            )
           }
         />
       }
       footer={
-        <OtherStoresBar
-          stores={stores.filter(store => store !== choice)}
-          onSelect={setUserChoice}
-        />
+        choice ? (
+          <OtherStoresBar
+            stores={stores.filter(store => store !== choice)}
+            onSelect={setUserChoice}
+          />
+        ) : (
+          <CategoryPicker onSelect={category => setUserChoice({ category })} />
+        )
       }
     >
-      <StoreChecklist
-        key={choice.category}
-        choice={choice}
-        isRough={isRough && isDetectedStore(choice)}
-      />
+      {choice ? (
+        <StoreChecklist
+          key={choice.category}
+          choice={choice}
+          isRough={isRough && isDetectedStore(choice)}
+        />
+      ) : (
+        <ScrollContent>
+          {detection && detection.outcome !== 'found' ? (
+            <DetectionFailureView
+              failure={detection.outcome}
+              isRough={isRough}
+              onRetry={startDetection}
+            />
+          ) : (
+            <LocatingSkeleton />
+          )}
+        </ScrollContent>
+      )}
     </ScreenLayout>
   );
 };
