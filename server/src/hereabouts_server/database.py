@@ -1,10 +1,11 @@
 """The engine, the table metadata and the locks shared by every feature."""
 
+import asyncio
 import sqlite3
 import time
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
-from typing import Any
+from typing import Any, TypeVar
 
 from sqlalchemy import Connection, Engine, MetaData, create_engine, event, func, select, text
 from sqlalchemy.engine.interfaces import DBAPIConnection
@@ -23,6 +24,8 @@ POSTGRESQL_CONNECT_ARGUMENTS: dict[str, Any] = {
     "keepalives_idle": 10,
     "keepalives_interval": 1,
 }
+
+Result = TypeVar("Result")
 
 metadata = MetaData(
     naming_convention={
@@ -73,6 +76,16 @@ def configure_sqlite(connection: sqlite3.Connection, _record: object) -> None:
 def configure_postgresql(connection: DBAPIConnection, _record: object) -> None:
     connection.cursor().execute(f"SET lock_timeout = '{DATABASE_TIMEOUT_SECONDS}s'")
     connection.commit()
+
+
+async def run_read(engine: Engine, read: Callable[[], Result]) -> Result:
+    """Return the result of `read`, a short query on `engine`."""
+    if engine.dialect.name == "sqlite":
+        # In WAL mode a read never waits for a writer, and it takes less time than a thread hop.
+        # Yielding first keeps a run of reads from starving the other tasks.
+        await asyncio.sleep(0)
+        return read()
+    return await asyncio.to_thread(read)
 
 
 @contextmanager

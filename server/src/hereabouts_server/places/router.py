@@ -1,11 +1,11 @@
 """The `GET /places` route."""
 
-import asyncio
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 from sqlalchemy import Engine
 
+from hereabouts_server.database import run_read
 from hereabouts_server.errors import NO_STORE, describe_errors
 from hereabouts_server.places.geometry import Position
 from hereabouts_server.places.schemas import PlacesResponse
@@ -25,10 +25,6 @@ async def find_places(request: Request, lat: Latitude, lon: Longitude, r: Radius
     """Return the stores near a position. The position is neither stored nor logged."""
     request.app.state.places_limiter.enforce_limit(request)
     engine: Engine = request.app.state.engine
-    if engine.dialect.name == "sqlite":
-        # In WAL mode a read never waits for a writer, and this one is shorter than a thread hop.
-        stores = find_nearby_stores(engine, Position(lat, lon), r)
-    else:
-        stores = await asyncio.to_thread(find_nearby_stores, engine, Position(lat, lon), r)
+    stores = await run_read(engine, lambda: find_nearby_stores(engine, Position(lat, lon), r))
     body = PlacesResponse(stores=stores).model_dump_json(by_alias=True)
     return Response(body, media_type="application/json", headers=NO_STORE)

@@ -8,6 +8,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, HTTPException, Query, Request, Response
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
+from hereabouts_server.database import run_read
 from hereabouts_server.errors import NO_STORE, describe_errors
 from hereabouts_server.sync.auth import TokenHash
 from hereabouts_server.sync.notifier import MAX_STREAMS_PER_LIST, TooManyStreamsError
@@ -56,7 +57,8 @@ async def pull_records(
     ] = "",
 ) -> Response:
     """Return up to 500 records that changed after the cursor, tombstones included."""
-    page = await asyncio.to_thread(read_page, request.app.state.engine, token_hash, since)
+    engine = request.app.state.engine
+    page = await run_read(engine, lambda: read_page(engine, token_hash, since))
     return Response(page, media_type="application/json", headers=NO_STORE)
 
 
