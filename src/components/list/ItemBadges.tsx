@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../domain/category';
 import { useColors } from '../../hooks/useColors';
@@ -13,28 +13,29 @@ interface ItemBadgesProps {
   otherCategories: Category[];
 }
 
-export const ItemBadges = memo(
-  ({ quantity, otherCategories }: ItemBadgesProps): ReactElement | null => {
-    const colors = useColors();
-    if (!quantity && otherCategories.length === 0) {
-      return null;
-    }
-    return (
-      <View style={styles.badges}>
-        {otherCategories.map(category => (
-          <IconTile
-            key={category}
-            icon={CATEGORY_ICONS[category]}
-            accent={colors.categories[category]}
-            size={24}
-            isRound
-          />
-        ))}
-        {quantity ? <Badge text={quantity} accent={colors.neutral} /> : null}
-      </View>
-    );
-  },
-);
+export const ItemBadges = ({
+  quantity,
+  otherCategories,
+}: ItemBadgesProps): ReactElement | null => {
+  const colors = useColors();
+  if (!quantity && otherCategories.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.badges}>
+      {otherCategories.map(category => (
+        <IconTile
+          key={category}
+          icon={CATEGORY_ICONS[category]}
+          accent={colors.categories[category]}
+          size={24}
+          isRound
+        />
+      ))}
+      {quantity ? <Badge text={quantity} accent={colors.neutral} /> : null}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   badges: {
