@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import type { ListContext } from './addItems';
 import { categorizeItem } from './categorization/categorizeItem';
 import { haveSameCategories, type Category } from './category';
-import { indexItemsByName, isUnsorted } from './itemQueries';
+import { indexItemsByName } from './itemQueries';
 import { buildOverride, findOverrideCategories } from './overrides';
 import { formatName } from './parsing/formatName';
 import {
@@ -97,7 +97,7 @@ export const planItemEdit = (
   );
   // With the source set to `user`, only an empty list still marks the item as unsorted.
   const staysUnsorted =
-    isUnsorted(item) &&
+    item.catSource === 'none' &&
     !hasEditedCategories &&
     haveSameCategories(edit.categories, ['other']);
   const editedItem = stampUserChange<Item>(

@@ -41,9 +41,10 @@ export const getListedCategories = (
   item: Pick<Item, 'categories'>,
 ): Category[] => (item.categories.length > 0 ? item.categories : ['other']);
 
-/** An unsorted item appears in no store's filter, and no user or dictionary chose that. */
-export const isUnsorted = (item: Item): boolean =>
-  item.categories.length === 0 || item.catSource === 'none';
+/** An unsorted item appears in no store's filter, and the user did not choose that. */
+export const isUnsorted = ({ categories, catSource }: Item): boolean =>
+  categories.length === 0 ||
+  (catSource !== 'user' && categories.every(category => category === 'other'));
 
 /** Returns the open items, oldest first. */
 export const getOpenItems = (items: Iterable<Item>): Item[] =>

@@ -17,6 +17,7 @@ import { useRuntime } from './useRuntime';
 interface ItemForm {
   control: Control<ItemText>;
   categories: Category[];
+  source: Item['catSource'];
   emoji?: string;
   hasChanges: boolean;
   toggleCategory(category: Category): void;
@@ -55,6 +56,7 @@ export const useItemForm = (item: Item, onSaved: () => void): ItemForm => {
   return {
     control,
     categories,
+    source: chosenCategories ? 'user' : item.catSource,
     emoji: derived.emoji,
     hasChanges:
       Object.keys(formState.dirtyFields).length > 0 ||

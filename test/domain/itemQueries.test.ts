@@ -58,7 +58,16 @@ describe('getRestorableItems', () => {
 test.each([
   ['an unknown item', true, buildUnknownItem()],
   ['an item without a category', true, buildItem({ categories: [] })],
-  ['an item that no store sells', false, buildItem({ categories: ['other'] })],
+  [
+    'an item that the dictionary put in other',
+    true,
+    buildItem({ categories: ['other'] }),
+  ],
+  [
+    'an item that the user put in other',
+    false,
+    buildItem({ categories: ['other'], catSource: 'user' }),
+  ],
   ['a grocery item', false, buildItem()],
 ])('isUnsorted for %s is %s', (_description, expected, item) => {
   expect(isUnsorted(item)).toBe(expected);

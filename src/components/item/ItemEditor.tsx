@@ -105,7 +105,7 @@ export const ItemEditor = ({ item }: ItemEditorProps): ReactElement => {
         </View>
         <CategoryChips
           categories={form.categories}
-          source={item.catSource}
+          source={form.source}
           onToggle={form.toggleCategory}
         />
         <NoteField control={form.control} />

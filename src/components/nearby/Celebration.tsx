@@ -16,6 +16,7 @@ import { IconTile } from '../shared/IconTile';
 import { MessageView } from '../shared/MessageView';
 
 const CONFETTI_COUNT = 14;
+const CONFETTI_INDEXES = [...Array(CONFETTI_COUNT).keys()];
 const BURST_SPRING = { stiffness: 140, damping: 12, mass: 1 };
 
 interface ConfettiPieceProps {
@@ -65,7 +66,7 @@ export const Celebration = (): ReactElement => {
       body={t('nearby.allDoneBody')}
       illustration={
         <View aria-hidden style={styles.burst}>
-          {Array.from({ length: CONFETTI_COUNT }, (_, index) => (
+          {CONFETTI_INDEXES.map(index => (
             <ConfettiPiece key={index} index={index} progress={progress} />
           ))}
           <IconTile

@@ -127,7 +127,7 @@ describe('the link to unsorted items', () => {
     await renderChecklist([
       buildUnknownItem({ name: 'Zorbplex' }),
       buildItem({ name: 'Blorf', categories: [], catSource: 'user' }),
-      buildItem({ name: 'Socks', categories: ['other'] }),
+      buildItem({ name: 'Socks', categories: ['other'], catSource: 'user' }),
     ]);
     expect(screen.queryByText(/Zorbplex|Blorf/)).toBeNull();
 
