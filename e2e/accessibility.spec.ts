@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { MIN_TARGET_SIZE } from '../src/theme/layout';
+import { SCENES } from './scenes';
 import { getButton, getCheckbox, openDevice, typeLine } from './support/device';
 import { openScene } from './support/sceneDriver';
-import { SCENES } from './support/scenes';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const CONTROL_SELECTOR =

@@ -1,8 +1,8 @@
 // Writes screenshots/<display>/<scene>.png. Filter with `npm run screenshots -- --grep dark/list`.
 import { test } from '@playwright/test';
+import { SCENES } from './scenes';
 import { DISPLAYS } from './support/displays';
 import { openScene } from './support/sceneDriver';
-import { SCENES } from './support/scenes';
 
 // Longer than the hold after a check plus the slide that follows it.
 const ANIMATION_TIME_MS = 1200;
