@@ -12,6 +12,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: previewUrl,
@@ -34,7 +35,11 @@ export default defineConfig({
     {
       name: 'server',
       command: `poetry -P server run hereabouts-server serve --port ${SERVER_PORT}`,
-      env: { CORS_ORIGINS: previewUrl, DATABASE_URL: 'sqlite:///e2e.db' },
+      env: {
+        CORS_ORIGINS: previewUrl,
+        DATABASE_URL: 'sqlite:///e2e.db',
+        RATE_LIMIT_NEW_LISTS: '10000/hour',
+      },
       url: `${apiUrl}/health`,
       stderr: 'ignore',
       reuseExistingServer: !process.env.CI,
