@@ -17,8 +17,6 @@ module.exports = api => {
         'module:react-native-dotenv',
         { path: ENV_PATH, allowlist: ['API_URL'], quiet: true },
       ],
-      // zod uses `export * as`.
-      '@babel/plugin-transform-export-namespace-from',
       // The worklets plugin must be last.
       'react-native-worklets/plugin',
     ],

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { Scenario } from '../../dev/preview/scenario';
 import { generatePairingCode } from '../../src/services/sync/pairingCode';
 import { openLink, startDrag } from './device';
@@ -43,8 +44,12 @@ export const addItem =
     addItems(names[key]);
 export const openItem =
   (key: keyof SceneDriver['names']): Step =>
-  ({ press, names }) =>
-    press(names[key]);
+  ({ page, press, names, text }) =>
+    // A click misses if the row starts to slide between the press and the release.
+    expect(async () => {
+      await press(names[key]);
+      await page.getByText(text.item.categories).waitFor({ timeout: 5000 });
+    }).toPass();
 export const setScenario =
   (changes: Partial<Scenario>): Step =>
   driver =>

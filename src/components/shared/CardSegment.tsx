@@ -43,10 +43,13 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.l,
     borderWidth: 1,
     borderTopWidth: 0,
+    // As tall as the first row: FlashList ignores a 1 pt difference, which would leave a gap.
+    paddingTop: 1,
     overflow: 'hidden',
   },
   first: {
     borderTopWidth: 1,
+    paddingTop: 0,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
