@@ -20,6 +20,7 @@ const LABELS: Record<ControlName, string> = {
   ai: 'On-device AI',
   fault: 'Fault',
   deviceLanguage: 'Language',
+  theme: 'Theme',
   textScale: 'Text scale',
 };
 

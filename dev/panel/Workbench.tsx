@@ -17,26 +17,18 @@ type SizeName = keyof typeof WINDOW_SIZES;
 export const Workbench = (): ReactElement => {
   const [device, setDevice] = useState<PreviewDevice>();
   const [sizeName, setSizeName] = useState<SizeName>('phone');
-  const [colorScheme, setColorScheme] = useState('light');
 
   return (
     <main className="workbench">
       <iframe
         title="Hereabouts"
         src={`/app${location.search}`}
-        // A frame's color-scheme sets prefers-color-scheme inside it.
-        style={{ ...WINDOW_SIZES[sizeName], colorScheme }}
+        style={WINDOW_SIZES[sizeName]}
         onLoad={event => setDevice(event.currentTarget.contentWindow?.device)}
       />
       <section className="panel" aria-label="Controls">
         <h1>Hereabouts preview</h1>
         {device && <ScenarioControls device={device} />}
-        <SelectControl
-          label="Theme"
-          options={['light', 'dark']}
-          value={colorScheme}
-          onChange={setColorScheme}
-        />
         <SelectControl
           label="Window"
           options={Object.keys(WINDOW_SIZES) as SizeName[]}

@@ -15,6 +15,7 @@ export const SCENARIO_OPTIONS = {
   ai: ['unsupported', 'answers', 'hangs'],
   fault: ['none', 'storageWrite', 'storageRead', 'nearbyCrash'],
   deviceLanguage: LANGUAGES,
+  theme: ['auto', 'light', 'dark'],
   textScale: [1, 1.3, 2],
 } as const;
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
 import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
@@ -11,7 +11,7 @@ import { createRuntimeLoader } from '../../src/store/appRuntime';
 import { createFakeWatch } from '../fakes/fakeWatch';
 import './previewDevice';
 import { createPreviewServices } from './previewServices';
-import { parseScenario } from './scenario';
+import { parseScenario, type Scenario } from './scenario';
 import { simulateTextScale } from './simulateTextScale';
 
 const NOTCH_INSETS = { top: 47, bottom: 22, left: 0, right: 0 };
@@ -49,9 +49,17 @@ export const startDevice = (rootElement: HTMLElement): void => {
   window.device = { scenario, fakes, watch, loadRuntime };
 
   const setTextScale = simulateTextScale();
-  setTextScale(scenario.getState().textScale);
-  scenario.subscribe(state => setTextScale(state.textScale));
-  document.documentElement.lang = scenario.getState().deviceLanguage;
+  const applyDisplay = ({
+    theme,
+    textScale,
+    deviceLanguage,
+  }: Scenario): void => {
+    Appearance.setColorScheme(theme);
+    setTextScale(textScale);
+    document.documentElement.lang = deviceLanguage;
+  };
+  applyDisplay(scenario.getState());
+  scenario.subscribe(applyDisplay);
 
   createRoot(rootElement).render(
     <SimulatedSafeArea>

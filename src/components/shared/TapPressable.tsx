@@ -20,12 +20,12 @@ export const TapPressable = ({
     <Pressable
       {...pressableProps}
       onPressIn={({ nativeEvent: { pageX, pageY } }) => {
-        startRef.current = { pageX, pageY };
+        // A press by keyboard or screen reader has no coordinates and is never a drag.
+        startRef.current = pageX === undefined ? null : { pageX, pageY };
       }}
       onPress={event => {
         const start = startRef.current;
         startRef.current = null;
-        // A press by keyboard or screen reader has no coordinates and is never a drag.
         const isDrag =
           start !== null &&
           Math.hypot(
