@@ -41,6 +41,11 @@
         hyphens: auto;
         hyphenate-limit-chars: 10 4 4;
       }
+      /* A covered screen keeps its layout. With no size, its list would render every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       textarea {
         field-sizing: content;
       }
