@@ -2,7 +2,8 @@ import type { Category } from './category';
 import { mergeItemDetails } from './mergeDuplicates';
 import type { Item } from './records';
 
-const compareText = (a: string, b: string): number =>
+/** Compares by code unit, which puts ISO timestamps in order of time. */
+export const compareText = (a: string, b: string): number =>
   a < b ? -1 : Number(a > b);
 
 const compareByCreation = (a: Item, b: Item): number =>

@@ -66,12 +66,15 @@ export const GroupedList = ({ rows }: GroupedListProps): ReactElement => {
     [openItem],
   );
 
-  const highlightedRow = rows.find(
-    row =>
-      row.type === 'item' &&
-      row.group !== 'purchased' &&
-      row.itemId === highlightedItemId,
-  );
+  const highlightedRow =
+    highlightedItemId === null
+      ? undefined
+      : rows.find(
+          row =>
+            row.type === 'item' &&
+            row.group !== 'purchased' &&
+            row.itemId === highlightedItemId,
+        );
   return (
     <AnimatedList
       rows={rows}

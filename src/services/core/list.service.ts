@@ -23,7 +23,7 @@ import {
 
 /** Changes to the list. An optional `time` is when the user acted, if that was earlier than now. */
 export interface ListService {
-  addItems(text: string, time?: number): AdditionResult;
+  addItems(text: string): AdditionResult;
   checkItem(itemId: string, time?: number): void;
   /** Unchecks a purchased item or restores a deleted one. */
   reopenItem(itemId: string, time?: number): void;
@@ -56,10 +56,10 @@ export const createListService = ({
     deviceId,
   });
 
-  const getContext = (time?: number): ListContext => {
+  const getContext = (): ListContext => {
     const { items, overrides } = records.getState();
     const dictionary = getActiveDictionary();
-    return { items, overrides, dictionary, origin: getOrigin(time) };
+    return { items, overrides, dictionary, origin: getOrigin() };
   };
 
   const getAllItems = (): Iterable<Item> => records.getState().items.values();
@@ -74,8 +74,8 @@ export const createListService = ({
   };
 
   return {
-    addItems: (text, time) => {
-      const result = planAddition(text, getContext(time));
+    addItems: text => {
+      const result = planAddition(text, getContext());
       saveChanges([...result.addedItems, ...result.updatedItems]);
       return result;
     },

@@ -4,7 +4,7 @@ import {
   type Category,
   type StoreCategory,
 } from '../../domain/category';
-import { getPurchasedItems } from '../../domain/itemQueries';
+import { compareText, getPurchasedItems } from '../../domain/itemQueries';
 import type { Item } from '../../domain/records';
 import { formatTimestamp } from '../../domain/timestamps';
 import {
@@ -40,9 +40,7 @@ const getCandidates = (allItems: Iterable<Item>, time: number): Item[] => {
   return items
     .filter(item => item.status === 'open')
     .concat(checkedItems.slice(0, MAX_CHECKED_ITEMS))
-    .sort((a, b) =>
-      a.createdAt < b.createdAt ? -1 : Number(a.createdAt > b.createdAt),
-    );
+    .sort((a, b) => compareText(a.createdAt, b.createdAt));
 };
 
 /** Yields the first item of every group, then the second item of every group, and so on. */
